@@ -1,0 +1,22 @@
+import type { Language } from '../language';
+
+export const DHIKR_CATEGORIES = [
+  'morning',
+  'evening',
+  'afterPrayer',
+  'sleep',
+  'waking',
+  'general',
+] as const;
+export type DhikrCategory = (typeof DHIKR_CATEGORIES)[number];
+
+export interface DhikrItem {
+  id: string;
+  category: DhikrCategory;
+  arabic: string;
+  translations: { en: string } & Partial<Record<Language, string>>;
+  /** Reads `Bukhari 6306; Muslim 2723` or `Qur'an 2:255`. */
+  source: string;
+  repeat: number;
+  order: number;
+}

@@ -1,0 +1,24 @@
+import type { DhikrCategory } from '../adhkar/dhikr';
+import type { Prayer } from '../prayer/prayers';
+import type { Instant } from '../time/instant';
+
+/**
+ * When alarms share an instant, the kind listed first leads. `renew` is the last notice, which asks
+ * the user to open the app.
+ */
+export const ALARM_KINDS = ['prayer', 'suhoor', 'iftar', 'pre', 'dhikr', 'renew', 'test'] as const;
+export type AlarmKind = (typeof ALARM_KINDS)[number];
+
+/** The screen that a tap on the alert opens. */
+export type Destination =
+  | { screen: 'athan'; prayer: Prayer }
+  | { screen: 'adhkar'; category: DhikrCategory }
+  | { screen: 'ramadan' }
+  | { screen: 'home' };
+
+export interface ScheduledAlarm {
+  id: string;
+  kind: AlarmKind;
+  fireAt: Instant;
+  osNotificationId: string;
+}

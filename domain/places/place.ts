@@ -1,0 +1,33 @@
+import type { Language } from '../language';
+import type { Instant } from '../time/instant';
+import type { Zone } from '../time/zone';
+
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+/** A named position: what a search, a GPS fix or typed coordinates give. */
+export interface Locality extends Position {
+  /** Empty far from any city, where the app shows the coordinates. */
+  name: string;
+  /** Kept with the name, so that a change of language needs no city list. */
+  localNames: Partial<Record<Language, string>>;
+  timezone: Zone;
+  /** ISO 3166-1 alpha-2; null where unknown. */
+  country: string | null;
+}
+
+export const PLACE_SOURCES = ['gps', 'manual'] as const;
+export type PlaceSource = (typeof PLACE_SOURCES)[number];
+
+export interface Place extends Locality {
+  id: number;
+  source: PlaceSource;
+  updatedAt: Instant;
+  active: boolean;
+}
+
+export function activePlace(places: readonly Place[]): Place | undefined {
+  return places.find((place) => place.active);
+}

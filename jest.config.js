@@ -1,0 +1,37 @@
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        presets: ['babel-preset-expo'],
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+        caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+      },
+    ],
+  },
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'domain',
+      testMatch: ['<rootDir>/test/{domain,assets,locales}/**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/support/hermesIntl.ts'],
+    },
+    {
+      ...shared,
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/test/{app,screens,components,hooks,services}/**/*.test.{ts,tsx}'],
+      setupFiles: ['<rootDir>/test/support/hermesIntl.ts'],
+    },
+    {
+      ...shared,
+      displayName: 'tools',
+      testMatch: ['<rootDir>/test/{scripts,plugins}/**/*.test.ts'],
+    },
+  ],
+};
