@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import { type CivilDate, utcDateOf, utcMidnight } from './civilDate';
 import { DAY, type Instant, MINUTE } from './instant';
 
@@ -10,11 +11,8 @@ export interface WallTime {
 }
 
 // Android scans its whole zone list for each new formatter.
-const formatters = new Map<Zone, Intl.DateTimeFormat>();
-
-function formatterFor(zone: Zone): Intl.DateTimeFormat {
-  const formatter =
-    formatters.get(zone) ??
+const formatterFor = memoize(
+  (zone: Zone) =>
     new Intl.DateTimeFormat('en-US', {
       timeZone: zone,
       hourCycle: 'h23',
@@ -23,10 +21,8 @@ function formatterFor(zone: Zone): Intl.DateTimeFormat {
       day: 'numeric',
       hour: 'numeric',
       minute: 'numeric',
-    });
-  formatters.set(zone, formatter);
-  return formatter;
-}
+    }),
+);
 
 /** Hermes on iOS mislabels `formatToParts`, so numbers are read from the text, in en-US order. */
 export function numbersIn(formatted: string): number[] {
