@@ -31,3 +31,8 @@ export interface Place extends Locality {
 export function activePlace(places: readonly Place[]): Place | undefined {
   return places.find((place) => place.active);
 }
+
+/** The new Place replaces the old, so that the phone keeps no trail of where its owner has been. */
+export function settleIn(locality: Locality, source: PlaceSource, now: Instant): Place[] {
+  return [{ ...locality, id: 1, source, updatedAt: now, active: true }];
+}

@@ -1,0 +1,38 @@
+import { isKnownZone, type Zone } from '../time/zone';
+
+/** Zones that tzdata renamed. A phone may know, or report, either name. */
+const RENAMED = [
+  ['Africa/Asmara', 'Africa/Asmera'],
+  ['America/Argentina/Buenos_Aires', 'America/Buenos_Aires'],
+  ['America/Indiana/Indianapolis', 'America/Indianapolis'],
+  ['America/Kentucky/Louisville', 'America/Louisville'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
+  ['Asia/Kathmandu', 'Asia/Katmandu'],
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Atlantic/Faroe', 'Atlantic/Faeroe'],
+  ['Europe/Istanbul', 'Asia/Istanbul'],
+  ['Europe/Kyiv', 'Europe/Kiev', 'Europe/Uzhgorod', 'Europe/Zaporozhye'],
+  ['Pacific/Chuuk', 'Pacific/Truk'],
+  ['Pacific/Pohnpei', 'Pacific/Ponape'],
+];
+
+/** Zones too new for some phones, each with an older one that keeps the same time today. */
+const SAME_TIME: Partial<Record<string, string>> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Punta_Arenas': 'America/Buenos_Aires',
+  'Asia/Atyrau': 'Asia/Aqtau',
+  'Asia/Famagusta': 'Asia/Nicosia',
+  'Asia/Qostanay': 'Asia/Aqtobe',
+  'Europe/Saratov': 'Europe/Samara',
+};
+
+export function namesOfZone(zone: string): string[] {
+  return RENAMED.find((names) => names.includes(zone)) ?? [zone];
+}
+
+/** The zone under a name that this phone knows. */
+export function usableZone(zone: string): Zone | undefined {
+  return [...namesOfZone(zone), SAME_TIME[zone] ?? zone].find(isKnownZone);
+}
