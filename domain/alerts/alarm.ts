@@ -1,6 +1,6 @@
 import type { DhikrCategory } from '../adhkar/dhikr';
 import type { Prayer } from '../prayer/prayers';
-import type { Instant } from '../time/instant';
+import { type Instant, MINUTE } from '../time/instant';
 
 /**
  * When alarms share an instant, the kind listed first leads. `renew` is the last notice, which asks
@@ -22,3 +22,6 @@ export interface ScheduledAlarm {
   fireAt: Instant;
   osNotificationId: string;
 }
+
+/** An athan later than this is shown but not played. */
+export const LATE_LIMIT = 20 * MINUTE;

@@ -1,0 +1,20 @@
+// Metro turns an imported asset into the number that it is registered under.
+declare module '*.mp3' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}
+
+declare module 'magvar' {
+  /** The magnetic declination in degrees, east being positive. */
+  export function magvar(
+    latitude: number,
+    longitude: number,
+    altitudeKm: number,
+    when: Date,
+  ): number;
+}
