@@ -1,4 +1,4 @@
-import { cpSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import type { VoiceId } from '@/locales/keys';
 import type { Voice } from '@/services/audio/voices';
@@ -59,6 +59,7 @@ export function replaceVoices(sources: VoiceSource[], target: string): Promise<V
     writeFileSync(join(folder, 'files.ts'), filesModule(voices));
     writeFileSync(join(folder, 'CREDITS.md'), creditsPage(voices));
     rmSync(target, { recursive: true, force: true });
+    mkdirSync(target, { recursive: true });
     cpSync(folder, target, { recursive: true });
     return voices;
   });

@@ -18,11 +18,11 @@ const COME_TO_SUCCESS = "H'ajja Aalalfal'a:H";
 const BETTER_THAN_SLEEP = "?as[s[al'a:tu X'ajRum minann'awm";
 
 const SPEAKERS = [
-  { id: 'deep', pitch: 22, wordsPerMinute: 85 },
-  { id: 'bright', pitch: 62, wordsPerMinute: 100 },
+  { id: 'deep', pitch: 22, wordsPerMinute: 100 },
+  { id: 'bright', pitch: 62, wordsPerMinute: 115 },
 ] as const;
 
-const PAUSE_SECONDS = 2;
+const PAUSE_SECONDS = 1.6;
 const REVERB = 'aecho=0.8:0.7:70|130|210:0.25|0.16|0.09';
 
 function phrasesOf(fajr: boolean): string[] {
