@@ -10,6 +10,22 @@ export const DHIKR_CATEGORIES = [
 ] as const;
 export type DhikrCategory = (typeof DHIKR_CATEGORIES)[number];
 
+/** A dhikr whose id ends in one of these is said at that moment. */
+const MOMENTS = [
+  'afterAthan',
+  'breakingFast',
+  'afterWudu',
+  'leavingHome',
+  'enteringMosque',
+  'leavingMosque',
+  'distress',
+  'inTheNight',
+] as const;
+
+export function momentOf({ id }: DhikrItem): (typeof MOMENTS)[number] | undefined {
+  return MOMENTS.find((moment) => id.endsWith(`.${moment}`));
+}
+
 export interface DhikrItem {
   id: string;
   category: DhikrCategory;

@@ -1,9 +1,10 @@
-import { addDays, type CivilDate } from '../time/civilDate';
+import { addDays, type CivilDate, daysBetween } from '../time/civilDate';
 import type { Instant } from '../time/instant';
 import {
   type KhatmaLog,
   type KhatmaPlan,
   type KhatmaTerms,
+  lastDayOf,
   nextPortion,
   TOTAL_UNITS,
 } from './plan';
@@ -18,9 +19,23 @@ export function activePlan({ khatmaPlans }: Khatma): KhatmaPlan | undefined {
   return khatmaPlans.find(({ status }) => status === 'active');
 }
 
-/** The day of each plan's last reading, by plan id. */
-export function lastReadDates({ khatmaLogs }: Khatma): Map<number, CivilDate> {
-  return new Map(khatmaLogs.map(({ planId, date }) => [planId, date]));
+export interface FinishedPlan {
+  id: number;
+  finishedOn: CivilDate;
+  days: number;
+}
+
+/** Newest first. */
+export function finishedPlans({ khatmaPlans, khatmaLogs }: Khatma): FinishedPlan[] {
+  const lastRead = new Map<number, CivilDate>();
+  for (const { planId, date } of khatmaLogs) lastRead.set(planId, date);
+  return khatmaPlans
+    .filter(({ status }) => status === 'completed')
+    .map((plan) => {
+      const finishedOn = lastRead.get(plan.id) ?? lastDayOf(plan);
+      return { id: plan.id, finishedOn, days: daysBetween(plan.startDate, finishedOn) + 1 };
+    })
+    .reverse();
 }
 
 /** A log dated tomorrow counts too: travel westward can bring a day back. */

@@ -13,7 +13,7 @@ export type CoordinateFault =
   /** A sign together with a compass letter that it may or may not cancel. */
   | 'twoSigns';
 
-const LIMITS = { lat: 90, lng: 180 } as const;
+export const LIMITS = { lat: 90, lng: 180 } as const;
 
 /** In English, French, Turkish, Indonesian and Arabic script. */
 const HEMISPHERES = [

@@ -7,6 +7,9 @@ export interface Position {
   lng: number;
 }
 
+/** `unavailable` covers an Android phone without Google Play services. */
+export type LocationFailure = 'denied' | 'off' | 'unavailable' | 'timeout';
+
 /** A named position: what a search, a GPS fix or typed coordinates give. */
 export interface Locality extends Position {
   /** Empty far from any city, where the app shows the coordinates. */

@@ -1,3 +1,5 @@
+import type { Range } from '../range';
+
 export const MAX_FIELD_LENGTH = 100;
 
 const ARABIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
@@ -16,7 +18,8 @@ export function plainText(typed: string): string {
     .trim();
 }
 
-export function parseWholeNumber(typed: string): number | null {
-  const text = plainText(typed);
-  return /^\+?\d+([.,]0{0,2})?$/.test(text) ? parseInt(text, 10) : null;
+export function parseWholeNumber(typed: string, { min, max }: Range): number | null {
+  if (typed.length > MAX_FIELD_LENGTH) return null;
+  const value = Number(/^\+?(\d+)(?:[.,]0{0,2})?$/.exec(plainText(typed))?.[1]);
+  return value >= min && value <= max ? value : null;
 }
