@@ -1,4 +1,4 @@
-import type { Direction } from '@/domain/language';
+import type { Language } from '@/domain/language';
 import type { Zone } from '@/domain/time/zone';
 import type { Unsubscribe } from '../listeners';
 
@@ -19,7 +19,7 @@ export interface Device {
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
   /** Tells the system which way its own views run. Ours mirror at once, with no reload. */
-  setDirection(direction: Direction): void;
+  setLanguage(language: Language): void;
   /** One light haptic tick. */
   tick(): void;
 }

@@ -1,8 +1,5 @@
-import type { Position } from '@/domain/places/place';
+import type { LocationFailure, Position } from '@/domain/places/place';
 import type { Unsubscribe } from '../listeners';
-
-/** `unavailable` covers an Android phone without Google Play services. */
-export type LocationFailure = 'denied' | 'off' | 'unavailable' | 'timeout';
 
 export type CompassFailure = 'denied' | 'noSensor';
 

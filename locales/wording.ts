@@ -1,0 +1,92 @@
+import type { TFunction } from 'i18next';
+import type { HijriDate } from '@/domain/calendar/hijri';
+import { type Direction, directionOf, type Language } from '@/domain/language';
+import { formatPosition } from '@/domain/places/coordinates';
+import type { Locality } from '@/domain/places/place';
+import { isEstimated, type PrayerTime } from '@/domain/prayer/timetable';
+import type { Settings } from '@/domain/settings';
+import { type CivilDate, partsOf, weekdayOf } from '@/domain/time/civilDate';
+import { type Instant, MINUTE } from '@/domain/time/instant';
+import { clockFace } from '@/domain/time/timeOfDay';
+import { type WallTime, wallTimeAt, type Zone } from '@/domain/time/zone';
+import { loadLanguage } from './i18n';
+import type { Messages } from './keys';
+
+/** Dates and times are put together here, not by Intl, so that digits are 0–9 in every language. */
+export interface Wording {
+  t: TFunction;
+  language: Language;
+  clock24: boolean;
+  direction: Direction;
+  weekdaysShort: string[];
+  face(time: WallTime): { digits: string; period: string | null };
+  wallTime(time: WallTime): string;
+  time(at: Instant, zone: Zone): string;
+  /** Marked where it is an estimate. */
+  prayerTime(time: PrayerTime, zone: Zone): string;
+  /** In hours and minutes, rounded up. */
+  duration(ms: number): string;
+  shortDate(date: CivilDate): string;
+  date(date: CivilDate): string;
+  fullDate(date: CivilDate): string;
+  month(date: CivilDate): string;
+  hijri(date: HijriDate): string;
+  hijriMonth(date: HijriDate): string;
+  number(value: number): string;
+  signed(value: number): string;
+  /** Keeps signs and slashes in order inside right-to-left text. */
+  leftToRight(text: string): string;
+  list(parts: readonly (string | false | null | undefined)[]): string;
+  place(place: Locality): string;
+}
+
+export async function loadWording({
+  language,
+  clock24,
+}: Pick<Settings, 'language' | 'clock24'>): Promise<Wording> {
+  const i18n = await loadLanguage(language);
+  const { t } = i18n;
+  const format: Messages['format'] = i18n.getResource(language, 'translation', 'format');
+  const words: Wording = {
+    t,
+    language,
+    clock24,
+    direction: directionOf(language),
+    weekdaysShort: format.weekdaysShort,
+    face(time) {
+      const { digits, period } = clockFace(time, clock24);
+      return { digits, period: period && format[period] };
+    },
+    wallTime(time) {
+      const { digits, period } = words.face(time);
+      return period ? `${digits} ${period}` : digits;
+    },
+    time: (at, zone) => words.wallTime(wallTimeAt(at, zone)),
+    prayerTime: (time, zone) => `${isEstimated(time) ? '≈ ' : ''}${words.time(time.at, zone)}`,
+    duration(ms) {
+      const total = Math.ceil(ms / MINUTE);
+      const [hours, minutes] = [Math.floor(total / 60), total % 60];
+      return words.list([
+        hours > 0 && t('units.hours', { count: hours }),
+        minutes > 0 && t('units.minutes', { count: minutes }),
+      ]);
+    },
+    shortDate: (date) => `${partsOf(date).day} ${format.monthsShort[partsOf(date).month - 1]}`,
+    date: (date) => `${partsOf(date).day} ${words.month(date)}`,
+    fullDate: (date) =>
+      t('format.withWeekday', {
+        weekday: format.weekdays[weekdayOf(date)],
+        date: words.date(date),
+      }),
+    month: (date) => `${format.months[partsOf(date).month - 1]} ${partsOf(date).year}`,
+    hijri: (date) => `${date.day} ${words.hijriMonth(date)}`,
+    hijriMonth: ({ month, year }) => `${format.hijriMonths[month - 1]} ${year}`,
+    number: (value) => String(value).replace(/\B(?=(\d{3})+$)/g, format.thousands),
+    signed: (value) => words.leftToRight(value > 0 ? `+${value}` : String(value).replace('-', '−')),
+    leftToRight: (text) => (words.direction === 'rtl' ? `\u2066${text}\u2069` : text),
+    list: (parts) => parts.filter(Boolean).join(format.comma),
+    place: (place) =>
+      place.localNames[language] ?? (place.name || words.leftToRight(formatPosition(place))),
+  };
+  return words;
+}

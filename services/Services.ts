@@ -1,0 +1,20 @@
+import type { AlertAccess } from './alerts/AlertAccess';
+import type { AlertInbox } from './alerts/AlertInbox';
+import type { AlertScheduler } from './alerts/AlertScheduler';
+import type { SoundPlayer } from './audio/SoundPlayer';
+import type { Clock } from './clock/Clock';
+import type { Device } from './device/Device';
+import type { LocationSource } from './location/LocationSource';
+import type { KeyValueStorage } from './store/KeyValueStorage';
+
+/** All that the app needs of a phone. An entry file hands it in. */
+export interface Services {
+  scheduler: AlertScheduler;
+  access: AlertAccess;
+  inbox: AlertInbox;
+  location: LocationSource;
+  player: SoundPlayer;
+  device: Device;
+  clock: Clock;
+  storage: KeyValueStorage;
+}

@@ -1,0 +1,7 @@
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  getAllKeys(): Promise<readonly string[]>;
+  multiSet(pairs: [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
