@@ -1,0 +1,49 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo, type ReactNode } from 'react';
+import { ScreenBoundary } from '@/components/navigation/ScreenBoundary';
+import type { Routes } from '@/constants/routes';
+import AthanScreen from '@/screens/AthanScreen';
+import { onDemand } from './onDemand';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const Onboarding = onDemand(() => import('@/screens/OnboardingScreen'));
+const Place = onDemand(() => import('@/screens/PlaceScreen'));
+const Coordinates = onDemand(() => import('@/screens/CoordinatesScreen'));
+const PrayerAlert = onDemand(() => import('@/screens/PrayerAlertScreen'));
+const AlertHealth = onDemand(() => import('@/screens/AlertHealthScreen'));
+const Calculation = onDemand(() => import('@/screens/CalculationScreen'));
+const Language = onDemand(() => import('@/screens/LanguageScreen'));
+const About = onDemand(() => import('@/screens/AboutScreen'));
+const AdhkarReader = onDemand(() => import('@/screens/AdhkarReaderScreen'));
+const KhatmaForm = onDemand(() => import('@/screens/KhatmaFormScreen'));
+
+export const Screens = memo(function Screens({ settled }: { settled: boolean }): ReactNode {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+    >
+      {settled ? (
+        <>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Athan" component={AthanScreen} options={{ animation: 'fade' }} />
+          <Stack.Screen name="PrayerAlert" component={PrayerAlert} />
+          <Stack.Screen name="AlertHealth" component={AlertHealth} />
+          <Stack.Screen name="Calculation" component={Calculation} />
+          <Stack.Screen name="Language" component={Language} />
+          <Stack.Screen name="About" component={About} />
+          <Stack.Screen name="AdhkarReader" component={AdhkarReader} />
+          <Stack.Screen name="KhatmaForm" component={KhatmaForm} />
+        </>
+      ) : (
+        <Stack.Screen name="Onboarding" component={Onboarding} />
+      )}
+      <Stack.Group navigationKey={String(settled)}>
+        <Stack.Screen name="Place" component={Place} />
+        <Stack.Screen name="Coordinates" component={Coordinates} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+});

@@ -1,0 +1,43 @@
+import { type ReactNode, useState } from 'react';
+import { useCore } from '@/contexts/CoreContext';
+import { usePalette } from '@/contexts/ThemeContext';
+import { useWording } from '@/contexts/WordingContext';
+import { MUTE_SPANS, type MuteSpan } from '@/domain/alerts/mute';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { IconButton } from '../ui/IconButton';
+
+export function MuteButton(): ReactNode {
+  const { store, clock } = useCore();
+  const { t } = useWording();
+  const { card, border } = usePalette();
+  const [asking, setAsking] = useState(false);
+
+  function mute(span: MuteSpan): void {
+    setAsking(false);
+    void store.set({ mute: { from: clock.now(), span } });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="bell-sleep-outline"
+        label={t('mute.title')}
+        onPress={() => setAsking(true)}
+        style={{ backgroundColor: card, borderColor: border, borderWidth: 1 }}
+      />
+      {asking && (
+        <Dialog title={t('mute.title')} body={t('mute.body')} onClose={() => setAsking(false)}>
+          {MUTE_SPANS.map((span) => (
+            <Button
+              key={span}
+              look="outlined"
+              label={t(`mute.${span}`)}
+              onPress={() => mute(span)}
+            />
+          ))}
+        </Dialog>
+      )}
+    </>
+  );
+}

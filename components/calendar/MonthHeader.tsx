@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/layout';
+import { usePalette } from '@/contexts/ThemeContext';
+import { useWording } from '@/contexts/WordingContext';
+import { type CalendarDay, hijriMonthsIn } from '@/domain/calendar/month';
+import { type CivilDate, monthStart } from '@/domain/time/civilDate';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+interface Props {
+  month: CivilDate;
+  days: CalendarDay[];
+  firstWeekday: number;
+  onTurn(month: CivilDate): void;
+}
+
+export function MonthHeader({ month, days, firstWeekday, onTurn }: Props): ReactNode {
+  const { t, weekdaysShort, ...words } = useWording();
+  const { primary } = usePalette();
+  const weekdays = [...weekdaysShort.slice(firstWeekday), ...weekdaysShort.slice(0, firstWeekday)];
+  return (
+    <>
+      <View style={styles.row}>
+        <IconButton
+          tinted
+          icon="back"
+          label={t('calendar.previous')}
+          onPress={() => onTurn(monthStart(month, -1))}
+        />
+        <View aria-live="polite" style={styles.fill}>
+          <Text kind="heading" role="heading" aria-level={2} centred maxFontSizeMultiplier={1.4}>
+            {words.month(month)}
+          </Text>
+          <Text kind="caption" centred color={primary}>
+            {hijriMonthsIn(days).map(words.hijriMonth).join(' – ')}
+          </Text>
+        </View>
+        <IconButton
+          tinted
+          icon="onward"
+          label={t('calendar.next')}
+          onPress={() => onTurn(monthStart(month, 1))}
+        />
+      </View>
+      <View aria-hidden style={styles.row}>
+        {weekdays.map((weekday, index) => (
+          <Text key={index} kind="caption" centred maxFontSizeMultiplier={1.2} style={styles.fill}>
+            {weekday}
+          </Text>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 5,
+    paddingVertical: SPACE.xs,
+  },
+  fill: { flex: 1 },
+});

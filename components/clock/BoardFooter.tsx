@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/layout';
+import { BOARD } from '@/constants/palette';
+import { useCore } from '@/contexts/CoreContext';
+import { usePlace } from '@/contexts/PlaceContext';
+import { useWording } from '@/contexts/WordingContext';
+import { isEstimated } from '@/domain/prayer/timetable';
+import { offsetAt } from '@/domain/time/zone';
+import { useAlertReach } from '@/hooks/useAlertReach';
+import type { Board } from '@/hooks/useBoard';
+import { Text } from '../ui/Text';
+
+export function BoardFooter({ board: { now, rows } }: { board: Board }): ReactNode {
+  const { t } = useWording();
+  const { device } = useCore();
+  const { zone, methodId } = usePlace().timetable;
+  const reach = useAlertReach();
+  const lines = [
+    Object.values(rows).some(isEstimated) && `≈ ${t('home.estimated')}`,
+    offsetAt(now, zone) !== offsetAt(now, device.locale().zone) && t('home.zone', { zone }),
+    [t(`methods.${methodId}`), reach].filter(Boolean).join(' · '),
+  ];
+  return (
+    <View style={styles.footer}>
+      {lines
+        .filter((line) => line !== false)
+        .map((line) => (
+          <Text key={line} centred color={BOARD.secondary} style={styles.line}>
+            {line}
+          </Text>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: 2, paddingTop: SPACE.sm },
+  line: { fontSize: 12 },
+});

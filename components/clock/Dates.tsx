@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/layout';
+import { BOARD } from '@/constants/palette';
+import { useRecord } from '@/contexts/CoreContext';
+import { usePlace } from '@/contexts/PlaceContext';
+import { useWording } from '@/contexts/WordingContext';
+import { hijriOf } from '@/domain/calendar/hijri';
+import type { Board } from '@/hooks/useBoard';
+import { Text } from '../ui/Text';
+
+export function Dates({ board: { today, now } }: { board: Board }): ReactNode {
+  const words = useWording();
+  const { hijriOffset } = useRecord('settings');
+  const { maghrib } = usePlace().timetable.day(today);
+  const hijri = hijriOf(today, hijriOffset);
+  const tonight = now >= maghrib.at && hijriOf(today, hijriOffset + 1);
+  return (
+    <View style={styles.dates}>
+      {hijri && (
+        <Text kind="label" centred color={BOARD.hijri}>
+          {words.hijri(hijri)}
+        </Text>
+      )}
+      <Text kind="secondary" centred color={BOARD.secondary}>
+        {words.fullDate(today)}
+      </Text>
+      {tonight && (
+        <Text kind="caption" centred color={BOARD.hijri}>
+          {words.t('home.tonight', { date: words.hijri(tonight) })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ dates: { gap: 2, paddingVertical: SPACE.md } });

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePlace } from '@/contexts/PlaceContext';
+import { useWording } from '@/contexts/WordingContext';
+import { twoDigits } from '@/domain/time/civilDate';
+import { type Instant, MINUTE, SECOND } from '@/domain/time/instant';
+import { wallTimeAt } from '@/domain/time/zone';
+import { Directed } from '../ui/Directed';
+import { Text } from '../ui/Text';
+import { Led } from './Led';
+
+interface Props {
+  at: Instant;
+  size: number;
+  color: string;
+  withSeconds?: boolean;
+}
+
+export function LedTime({ at, size, color, withSeconds }: Props): ReactNode {
+  const words = useWording();
+  const time = wallTimeAt(at, usePlace().place.timezone);
+  const { digits, period } = words.face(time);
+  return (
+    <Directed
+      direction="ltr"
+      accessible
+      role="img"
+      aria-label={words.wallTime(time)}
+      style={[styles.time, { gap: size / 8 }]}
+    >
+      <Led digits={digits} size={size} color={color} />
+      {(period !== null || withSeconds) && (
+        <View style={styles.aside}>
+          {period !== null && (
+            <Text
+              kind="label"
+              allowFontScaling={false}
+              color={color}
+              style={{ fontSize: size > 30 ? 15 : 11 }}
+            >
+              {period}
+            </Text>
+          )}
+          {withSeconds && (
+            <Led digits={twoDigits((at % MINUTE) / SECOND)} size={size * 0.4} color={color} />
+          )}
+        </View>
+      )}
+    </Directed>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
+  aside: { alignItems: 'center', gap: 4, paddingBottom: 2 },
+});

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useCore, useRecord } from '@/contexts/CoreContext';
+import { useWording } from '@/contexts/WordingContext';
+import { type RamadanAlarm, SUHOOR_MINUTES } from '@/domain/alerts/preferences';
+import { Section } from '../ui/Section';
+import { StepperRow } from '../ui/StepperRow';
+import { SwitchRow } from '../ui/SwitchRow';
+
+export function RamadanAlarms(): ReactNode {
+  const { t } = useWording();
+  const { store } = useCore();
+  const alarm = useRecord('ramadanAlarm');
+  const change = (changes: Partial<RamadanAlarm>): void =>
+    void store.set({ ramadanAlarm: { ...alarm, ...changes } });
+  return (
+    <Section title={t('ramadan.alarms')} note={t('ramadan.alarmsHelp')}>
+      <SwitchRow
+        icon="alarm"
+        title={t('ramadan.suhoorAlarm')}
+        on={alarm.suhoorEnabled}
+        onChange={(suhoorEnabled) => change({ suhoorEnabled })}
+      />
+      {alarm.suhoorEnabled && (
+        <StepperRow
+          icon="timer-sand"
+          title={t('ramadan.minutesBefore')}
+          value={alarm.suhoorMinutesBefore}
+          range={SUHOOR_MINUTES}
+          onChange={(suhoorMinutesBefore) => change({ suhoorMinutesBefore })}
+        />
+      )}
+      <SwitchRow
+        icon="weather-sunset-down"
+        title={t('ramadan.iftarAlarm')}
+        subtitle={t('ramadan.atMaghrib')}
+        on={alarm.iftarEnabled}
+        onChange={(iftarEnabled) => change({ iftarEnabled })}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useWording } from '@/contexts/WordingContext';
+import { HIJRI_OFFSET, hijriOf } from '@/domain/calendar/hijri';
+import { useSettings } from '@/hooks/useSettings';
+import { useToday } from '@/hooks/useToday';
+import { StepperRow } from '../ui/StepperRow';
+
+export function HijriOffsetRow(): ReactNode {
+  const { t, hijri, signed } = useWording();
+  const [settings, change] = useSettings();
+  const today = hijriOf(useToday(), settings.hijriOffset);
+  return (
+    <StepperRow
+      icon="moon-waning-crescent"
+      title={t('settings.hijriOffset')}
+      subtitle={today ? hijri(today) : undefined}
+      value={settings.hijriOffset}
+      range={HIJRI_OFFSET}
+      format={signed}
+      onChange={(hijriOffset) => change({ hijriOffset })}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { TYPE } from '@/constants/type';
+import { usePalette } from '@/contexts/ThemeContext';
+import { useWording } from '@/contexts/WordingContext';
+import { Text } from './Text';
+
+interface Props extends TextInputProps {
+  label: string;
+  error?: string;
+}
+
+export function Field({ label, error, ...props }: Props): ReactNode {
+  const palette = usePalette();
+  const { direction } = useWording();
+  return (
+    <View style={styles.field}>
+      <Text kind="secondary" style={styles.label}>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        keyboardAppearance={palette.dark ? 'dark' : 'light'}
+        {...props}
+        style={[
+          styles.input,
+          {
+            color: palette.text,
+            backgroundColor: palette.card,
+            borderColor: error ? palette.danger : palette.secondary,
+            textAlign: direction === 'rtl' ? 'right' : 'left',
+          },
+        ]}
+      />
+      {error !== undefined && (
+        <Text kind="secondary" role="alert" aria-live="polite" color={palette.danger}>
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.xs },
+  label: { fontWeight: '600', paddingHorizontal: SPACE.xs },
+  input: {
+    ...TYPE.body,
+    minHeight: 50,
+    paddingHorizontal: SPACE.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.sm,
+  },
+});

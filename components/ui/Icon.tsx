@@ -1,0 +1,26 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactNode } from 'react';
+import { usePalette } from '@/contexts/ThemeContext';
+import { useWording } from '@/contexts/WordingContext';
+
+const CHEVRONS = {
+  ltr: { back: 'chevron-left', onward: 'chevron-right' },
+  rtl: { back: 'chevron-right', onward: 'chevron-left' },
+} as const;
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap | 'back' | 'onward';
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+export function Icon({ name, size = 22, color }: Props): ReactNode {
+  const palette = usePalette();
+  const { direction } = useWording();
+  const glyph = name === 'back' || name === 'onward' ? CHEVRONS[direction][name] : name;
+  return (
+    <MaterialCommunityIcons aria-hidden name={glyph} size={size} color={color ?? palette.text} />
+  );
+}

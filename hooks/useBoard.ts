@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import { usePlace } from '@/contexts/PlaceContext';
+import { type Interval, intervalAt } from '@/domain/prayer/nextPrayer';
+import type { PrayerDay } from '@/domain/prayer/timetable';
+import type { CivilDate } from '@/domain/time/civilDate';
+import type { Instant } from '@/domain/time/instant';
+import { dateAt } from '@/domain/time/zone';
+import { useNow } from './useNow';
+
+export interface Board extends Interval {
+  now: Instant;
+  today: CivilDate;
+  /** Today's times, except that the next prayer's row shows the time being counted down to. */
+  rows: PrayerDay;
+}
+
+export function useBoard(): Board {
+  const { timetable } = usePlace();
+  const now = useNow();
+  return useMemo(() => {
+    const today = dateAt(now, timetable.zone);
+    const { previous, next } = intervalAt(timetable, now);
+    return { now, today, previous, next, rows: { ...timetable.day(today), [next.prayer]: next } };
+  }, [timetable, now]);
+}

@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+import { useCore } from '@/contexts/CoreContext';
+import { usePlace } from '@/contexts/PlaceContext';
+import { turnBetween } from '@/domain/places/geometry';
+import { declinationAt } from '@/domain/qibla/declination';
+import { isAligned } from '@/domain/qibla/qibla';
+import type { CompassFailure } from '@/services/location/LocationSource';
+import { useShowing } from './useShowing';
+
+export interface Facing {
+  /** From true north. It runs on past 360 and below 0, so that the dial never spins back. */
+  heading: number;
+  /** Degrees still to turn, clockwise being positive. */
+  turn: number;
+  aligned: boolean;
+  needsCalibration: boolean;
+}
+
+export type CompassState = Facing | CompassFailure | 'waiting';
+
+/** Runs the sensor only while the screen shows, and ticks once on facing `bearing`. */
+export function useCompass(bearing: number): { compass: CompassState; allow(): Promise<void> } {
+  const { location, device, clock } = useCore();
+  const { place } = usePlace();
+  const showing = useShowing();
+  const [compass, setCompass] = useState<CompassState>('waiting');
+  const [grants, setGrants] = useState(0);
+
+  useEffect(() => {
+    if (!showing) return;
+    const declination = declinationAt(place, clock.now());
+    let wasAligned = false;
+    return location.watchCompass((reading) => {
+      if (typeof reading === 'string') return setCompass(reading);
+      const north = reading.geographic ?? reading.magnetic + declination;
+      const turn = turnBetween(north, bearing);
+      const aligned = isAligned(turn, wasAligned);
+      if (aligned && !wasAligned) device.tick();
+      wasAligned = aligned;
+      setCompass((last) => {
+        const from = typeof last === 'string' ? 0 : last.heading;
+        const heading = from + turnBetween(from, north);
+        return { heading, turn, aligned, needsCalibration: reading.needsCalibration };
+      });
+    });
+  }, [showing, grants, bearing, place, location, device, clock]);
+
+  async function allow(): Promise<void> {
+    if (await location.requestPermission()) setGrants(grants + 1);
+    else await device.openSettings();
+  }
+
+  return { compass, allow };
+}

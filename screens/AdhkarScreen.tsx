@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { CategoryCard } from '@/components/adhkar/CategoryCard';
+import { Screen } from '@/components/ui/Screen';
+import { CONTENT, SPACE } from '@/constants/layout';
+import { useWording } from '@/contexts/WordingContext';
+import { DHIKR_CATEGORIES } from '@/domain/adhkar/dhikr';
+
+export default function AdhkarScreen(): ReactNode {
+  const { t } = useWording();
+  return (
+    <Screen title={t('tabs.adhkar')} scrolls={false}>
+      <FlatList
+        data={DHIKR_CATEGORIES}
+        keyExtractor={(category) => category}
+        renderItem={({ item }) => <CategoryCard category={item} />}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { ...CONTENT, gap: SPACE.md } });

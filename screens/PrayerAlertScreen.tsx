@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { BasisLine } from '@/components/alerts/BasisLine';
+import { TestAthanRow } from '@/components/alerts/TestAthanRow';
+import { VoicePicker } from '@/components/alerts/VoicePicker';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Segmented } from '@/components/ui/Segmented';
+import { StepperRow } from '@/components/ui/StepperRow';
+import { Text } from '@/components/ui/Text';
+import { MODE_ICONS } from '@/constants/icons';
+import type { ScreenProps } from '@/constants/routes';
+import { useCore, useRecord } from '@/contexts/CoreContext';
+import { usePlace } from '@/contexts/PlaceContext';
+import { useWording } from '@/contexts/WordingContext';
+import {
+  ADJUST_MINUTES,
+  modesFor,
+  type PrayerAlert,
+  PRE_MINUTES,
+} from '@/domain/alerts/preferences';
+import { useBoard } from '@/hooks/useBoard';
+
+export default function PrayerAlertScreen({
+  navigation,
+  route,
+}: ScreenProps<'PrayerAlert'>): ReactNode {
+  const { prayer } = route.params;
+  const { store } = useCore();
+  const { t, ...words } = useWording();
+  const { zone } = usePlace().timetable;
+  const time = useBoard().rows[prayer];
+  const alerts = useRecord('prayerAlerts');
+  const { mode, voiceId, preMinutes, adjustMinutes } = alerts[prayer];
+
+  const change = (changes: Partial<PrayerAlert>): void =>
+    void store.set({ prayerAlerts: { ...alerts, [prayer]: { ...alerts[prayer], ...changes } } });
+  const reminder =
+    preMinutes > 0
+      ? t('prayerAlert.before', { time: t('units.minutes', { count: preMinutes }) })
+      : t('prayerAlert.noReminder');
+
+  return (
+    <Screen
+      title={t(`prayers.${prayer}`)}
+      onBack={navigation.goBack}
+      aside={
+        <Text kind="heading" maxFontSizeMultiplier={1.2}>
+          {words.prayerTime(time, zone)}
+        </Text>
+      }
+    >
+      <BasisLine time={time} />
+      <Segmented
+        title={t('prayerAlert.alert')}
+        options={modesFor(prayer).map((value) => ({
+          value,
+          label: t(`prayerAlert.${value}`),
+          icon: MODE_ICONS[value],
+        }))}
+        value={mode}
+        onChange={(value) => change({ mode: value })}
+      />
+      {mode === 'athan' && (
+        <VoicePicker prayer={prayer} voiceId={voiceId} onChange={(id) => change({ voiceId: id })} />
+      )}
+      <Section title={t('prayerAlert.timing')}>
+        <StepperRow
+          icon="timer-sand"
+          title={t('prayerAlert.remind')}
+          subtitle={mode === 'silent' ? t('prayerAlert.silenced') : reminder}
+          value={preMinutes}
+          range={PRE_MINUTES}
+          disabled={mode === 'silent'}
+          onChange={(minutes) => change({ preMinutes: minutes })}
+        />
+        <StepperRow
+          icon="tune-variant"
+          title={t('prayerAlert.adjust')}
+          subtitle={t('prayerAlert.calculated', { time: words.time(time.calculatedAt, zone) })}
+          value={adjustMinutes}
+          range={ADJUST_MINUTES}
+          format={words.signed}
+          onChange={(minutes) => change({ adjustMinutes: minutes })}
+        />
+      </Section>
+      {mode === 'athan' && (
+        <Section>
+          <TestAthanRow prayer={prayer} />
+        </Section>
+      )}
+    </Screen>
+  );
+}
