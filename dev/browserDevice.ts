@@ -1,7 +1,7 @@
 import { directionOf } from '@/domain/language';
 import type { Device } from '@/services/device/Device';
-import { readLocale } from '@/services/device/expoLocale';
 import { createListeners } from '@/services/listeners';
+import { readBrowserLocale } from './browserLocale';
 
 export interface BrowserDevice extends Device {
   setForeground(foreground: boolean): void;
@@ -11,7 +11,7 @@ export function createBrowserDevice(openSettings: () => void): BrowserDevice {
   const changes = createListeners<boolean>();
   let foreground = true;
   return {
-    locale: readLocale,
+    locale: readBrowserLocale,
     isForeground: () => foreground,
     onForegroundChange: changes.add,
     setForeground(next) {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MuteBanner } from '@/components/alerts/MuteBanner';
 import { MuteButton } from '@/components/alerts/MuteButton';
@@ -10,10 +10,11 @@ import { TravelBanner } from '@/components/place/TravelBanner';
 import { Sky } from '@/components/scene/Sky';
 import { StoreBanner } from '@/components/ui/StoreBanner';
 import { COLUMN, SPACE, TARGET } from '@/constants/layout';
+import { useContentWidth } from '@/hooks/useContentWidth';
 
 export default function HomeScreen(): ReactNode {
   const { top } = useSafeAreaInsets();
-  const width = Math.floor(Math.min(useWindowDimensions().width, COLUMN.maxWidth)) - 2 * SPACE.lg;
+  const width = useContentWidth();
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
       <View style={[styles.sky, { height: top + 200 }]}>

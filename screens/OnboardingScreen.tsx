@@ -1,7 +1,7 @@
 import { type ReactNode, use, useState } from 'react';
+import { PermissionIntro } from '@/components/onboarding/PermissionIntro';
 import { LanguageList } from '@/components/settings/LanguageList';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -53,7 +53,7 @@ export default function OnboardingScreen({ navigation }: ScreenProps<'Onboarding
     if (step === LOCATION || !place) {
       return {
         content: (
-          <Notice
+          <PermissionIntro
             icon="map-marker-outline"
             title={t('onboarding.locationTitle')}
             body={t('onboarding.locationBody')}
@@ -70,7 +70,9 @@ export default function OnboardingScreen({ navigation }: ScreenProps<'Onboarding
     const finish = (): void => change({ onboarded: true });
     const body = t('onboarding.alertsBody', { place: words.place(place) });
     return {
-      content: <Notice icon="bell-ring-outline" title={t('onboarding.alertsTitle')} body={body} />,
+      content: (
+        <PermissionIntro icon="bell-ring-outline" title={t('onboarding.alertsTitle')} body={body} />
+      ),
       main: { label: t('onboarding.allowAlerts'), onPress: () => askForAlerts(core).then(finish) },
       other: { label: t('common.notNow'), onPress: finish },
     };

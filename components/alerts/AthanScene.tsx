@@ -58,7 +58,7 @@ export function AthanScene({ lead, prayer, at }: Props): ReactNode {
           {words.place(place)}
         </Text>
       </View>
-      <Mosque height={unit * 15} color={ATHAN.ground} />
+      <Mosque height={Math.round(unit * 15)} color={ATHAN.ground} />
     </LinearGradient>
   );
 }

@@ -20,6 +20,9 @@ import { TimeLeft } from './TimeLeft';
 /** Narrower than this, a row has no room for the prayer's Arabic name as well. */
 const TWO_NAMES_WIDTH = 385;
 
+/** The largest `fontScale` at which a time still fits a row on a 320 pt screen. */
+const MAX_LED_SCALE = 1.8;
+
 export function PrayerRow({ prayer, board }: { prayer: Prayer; board: Board }): ReactNode {
   const navigation = useNavigation();
   const { t, ...words } = useWording();
@@ -27,6 +30,7 @@ export function PrayerRow({ prayer, board }: { prayer: Prayer; board: Board }): 
   const { mode } = useRecord('prayerAlerts')[prayer];
   const { width, fontScale } = useWindowDimensions();
 
+  const ledSize = (words.clock24 ? 23 : 19) * Math.min(fontScale, MAX_LED_SCALE);
   const time = board.rows[prayer];
   const isNext = time === board.next;
   const color = isNext ? BOARD.next : BOARD.prayer;
@@ -62,7 +66,7 @@ export function PrayerRow({ prayer, board }: { prayer: Prayer; board: Board }): 
         </View>
         <View style={styles.time}>
           {isEstimated(time) && <Text color={color}>≈</Text>}
-          <LedTime at={time.at} size={words.clock24 ? 23 : 19} color={color} />
+          <LedTime at={time.at} size={ledSize} color={color} />
           <Icon name={MODE_ICONS[mode]} size={18} color={BOARD.secondary} />
         </View>
       </View>

@@ -22,7 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const barWidth = Math.min(width - SPACE.sm, COLUMN.maxWidth);
   const tabWidth = Math.max(TARGET, (barWidth - SPACE.lg) / state.routes.length);
   const widths = Object.values(labelWidths);
-  const labelled = widths.length > 0 && Math.max(...widths) + 2 <= tabWidth;
+  const labelled = widths.length > 0 && Math.max(...widths) + SPACE.xs <= tabWidth;
 
   return (
     <View

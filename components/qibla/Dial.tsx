@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -16,9 +16,13 @@ import { DialFace } from './DialFace';
 /** Smooths the sensor's steps. Reanimated skips it where the user has asked for less motion. */
 const GLIDE = { duration: 250, easing: Easing.out(Easing.quad) };
 
+/** Dial diameter over window height. At 0.42 the whole dial is visible on a 568 pt screen. */
+const MAX_HEIGHT_RATIO = 0.42;
+
 export function Dial({ bearing, facing }: { bearing: number; facing: Facing }): ReactNode {
   const { t } = useWording();
   const { primary, secondary } = usePalette();
+  const maxWidth = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const rotation = useSharedValue(-facing.heading);
   useEffect(() => rotation.set(withTiming(-facing.heading, GLIDE)), [rotation, facing.heading]);
   const turning = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.get()}deg` }] }));
@@ -31,7 +35,7 @@ export function Dial({ bearing, facing }: { bearing: number; facing: Facing }): 
       style={styles.dial}
     >
       <Icon name="triangle-down" size={18} color={facing.aligned ? primary : secondary} />
-      <Animated.View testID="qibla-dial" style={[styles.face, turning]}>
+      <Animated.View testID="qibla-dial" style={[styles.face, { maxWidth }, turning]}>
         <DialFace bearing={bearing} aligned={facing.aligned} north={t('qibla.north')} />
       </Animated.View>
     </Directed>
@@ -40,5 +44,5 @@ export function Dial({ bearing, facing }: { bearing: number; facing: Facing }): 
 
 const styles = StyleSheet.create({
   dial: { alignItems: 'center', gap: 2, overflow: 'hidden' },
-  face: { width: '100%', maxWidth: 340, aspectRatio: 1 },
+  face: { width: '100%', aspectRatio: 1 },
 });

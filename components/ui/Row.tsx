@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { usePalette } from '@/contexts/ThemeContext';
 import { Icon, type IconName } from './Icon';
@@ -21,12 +21,16 @@ interface Props
   color?: string;
 }
 
+/** Above this `fontScale` the decorative icon is omitted, so that long words fit on one line. */
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
+
 /** A grouped row. One that can be pressed ends in a chevron unless it has children of its own. */
 export function Row({ icon, title, subtitle, color, children, style, ...touch }: Props): ReactNode {
   const { secondary } = usePalette();
+  const { fontScale } = useWindowDimensions();
   const label = (
     <View style={styles.label}>
-      {icon && <IconTile name={icon} color={color} />}
+      {icon && fontScale <= MAX_FONT_SCALE_WITH_ICON && <IconTile name={icon} color={color} />}
       <View style={styles.texts}>
         <Text kind="label" color={color}>
           {title}

@@ -36,7 +36,7 @@ export function Screen({ scrolls = true, pinned, footer, children, ...header }: 
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[CONTENT, !footer && clearOfHomeBar]}
+          contentContainerStyle={[CONTENT, styles.content, !footer && clearOfHomeBar]}
         >
           {!roomy && pinned}
           {children}
@@ -51,6 +51,7 @@ export function Screen({ scrolls = true, pinned, footer, children, ...header }: 
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  content: { flexGrow: 1 },
   band: { ...COLUMN, paddingHorizontal: SPACE.lg },
   pinned: { paddingVertical: SPACE.xs },
   footer: { paddingTop: SPACE.sm, gap: SPACE.xs },
