@@ -20,14 +20,15 @@ const MAGHRIB_CAUTION = MINUTE;
 const ADHAN_PRECISION = 2 * SECOND;
 
 /** The sun's times as the method's publisher prints them: with margins, in whole minutes. */
-export function methodDay(
+export function calculateMethodDay(
   sun: SunDay,
   tomorrow: SunDay,
   method: Method,
   isRamadan: () => boolean,
 ): MethodDay {
-  const night = (tomorrow.polar ? sun.sunrise + DAY : tomorrow.sunrise) - sun.sunset;
-  const fills = (twilight: number, share: number): boolean =>
+  // Must equal the night length that the high-latitude rule was applied to.
+  const night = (tomorrow.rawSunrise || sun.sunrise + DAY) - sun.sunset;
+  const isAtNightLimit = (twilight: number, share: number): boolean =>
     Math.abs(twilight - night * share) < ADHAN_PRECISION;
   const ramadanMinutes =
     'minutes' in method.isha && method.isha.inRamadan && isRamadan()
@@ -39,12 +40,12 @@ export function methodDay(
     isha: ramadanMinutes * MINUTE,
   };
   const shortened: Partial<Record<Prayer, boolean>> = {
-    fajr: fills(sun.sunrise - sun.fajr, sun.nightShare.fajr),
+    fajr: isAtNightLimit(sun.sunrise - sun.fajr, sun.nightShare.fajr),
     maghrib: method.maghribAngle !== undefined && sun.maghrib === sun.sunset,
-    isha: 'angle' in method.isha && fills(sun.isha - sun.sunset, sun.nightShare.isha),
+    isha: 'angle' in method.isha && isAtNightLimit(sun.isha - sun.sunset, sun.nightShare.isha),
   };
 
-  function basisOf(prayer: Prayer): Basis {
+  function getBasis(prayer: Prayer): Basis {
     if (sun.polar) return 'polar';
     if (shortened[prayer]) return 'highLatitude';
     return prayer === 'isha' && ramadanMinutes > 0 ? 'ramadan' : 'method';
@@ -53,6 +54,6 @@ export function methodDay(
   const round = method.roundsUp ? Math.ceil : Math.round;
   return byPrayer((prayer, index) => {
     const minutes = round((sun[prayer] + (extra[prayer] ?? 0)) / MINUTE);
-    return { at: (minutes + (method.margins?.[index] ?? 0)) * MINUTE, basis: basisOf(prayer) };
+    return { at: (minutes + (method.margins?.[index] ?? 0)) * MINUTE, basis: getBasis(prayer) };
   });
 }

@@ -23,6 +23,8 @@ export interface Convention {
 export interface SunDay extends Record<Prayer | 'sunset', Instant> {
   /** The sun does not rise or does not set, so the times are those of the polar stand-in. */
   polar: boolean;
+  /** adhan's sunrise at the true latitude, even if `polar` is true. NaN if adhan finds none. */
+  rawSunrise: Instant;
   /** The largest share of the night that the high-latitude rule gives to each twilight. */
   nightShare: { fajr: number; isha: number };
 }
@@ -56,7 +58,11 @@ function risesAndSets({ sunrise, dhuhr, sunset }: PrayerTimes): boolean {
 }
 
 /** The app's only use of adhan. `date` is the day by local solar time. */
-export function sunDay(date: CivilDate, { lat, lng }: Position, convention: Convention): SunDay {
+export function calculateSunDay(
+  date: CivilDate,
+  { lat, lng }: Position,
+  convention: Convention,
+): SunDay {
   const { year, month, day } = partsOf(date);
   // adhan reads the day through the device's local getters.
   const localNoon = new Date(year, month - 1, day, 12);
@@ -82,6 +88,7 @@ export function sunDay(date: CivilDate, { lat, lng }: Position, convention: Conv
     maghrib: times.maghrib.getTime(),
     isha: times.isha.getTime() || sunset + night * nightShare.isha,
     polar,
+    rawSunrise: real.sunrise.getTime(),
     nightShare,
   };
 }

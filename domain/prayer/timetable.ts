@@ -5,11 +5,11 @@ import { type CivilDate, utcDateOf, utcMidnight } from '../time/civilDate';
 import { DAY, type Instant, MINUTE } from '../time/instant';
 import { offsetAt, type Zone } from '../time/zone';
 import { asrSchoolIn, type CalculationSettings, methodIn } from './conventions';
-import { type Basis, methodDay } from './methodDay';
+import { type Basis, calculateMethodDay } from './methodDay';
 import { type MethodId, methodOf } from './methods';
 import { inOrder } from './ordering';
 import { byPrayer, type Prayer } from './prayers';
-import { type Convention, sunDay } from './sun';
+import { type Convention, calculateSunDay } from './sun';
 
 export interface PrayerTime {
   prayer: Prayer;
@@ -52,11 +52,11 @@ export function createTimetable(
     // Samoa and Kiribati keep the date of the other side of the date line.
     const offset = offsetAt(midnight + DAY / 2, place.timezone);
     const daysAhead = Math.round(offset / DAY - position.lng / 360);
-    return sunDay(utcDateOf(midnight - daysAhead * DAY), position, convention);
+    return calculateSunDay(utcDateOf(midnight - daysAhead * DAY), position, convention);
   });
   const printedOn = memoize((midnight: Instant) =>
     // The publisher's Ramadan is Umm al-Qura's, whatever the user's Hijri offset.
-    methodDay(sunOn(midnight), sunOn(midnight + DAY), convention.method, () =>
+    calculateMethodDay(sunOn(midnight), sunOn(midnight + DAY), convention.method, () =>
       isRamadan(utcDateOf(midnight), 0),
     ),
   );
