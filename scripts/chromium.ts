@@ -3,6 +3,14 @@ import { delimiter, join } from 'node:path';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Disables the network requests that Chromium makes on its own. */
+export const CHROMIUM_ARGS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-quic',
+  '--disable-sync',
+];
+
 export function findChromium(): string {
   const onPath = (process.env.PATH ?? '')
     .split(delimiter)

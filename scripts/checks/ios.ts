@@ -1,0 +1,39 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import plist from '@expo/plist';
+import { LANGUAGES } from '@/domain/language';
+import { listExpectedSounds } from './expectedSounds';
+
+const EXPECTED_ENTITLEMENTS = { 'com.apple.developer.usernotifications.time-sensitive': true };
+const EXPECTED_USAGE_KEYS = ['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription'];
+const EXPECTED_BACKGROUND_MODES = ['audio', 'fetch', 'processing'];
+
+/** Throws if the generated project's entitlements, usage texts or sounds differ from the expected. */
+export function checkIosProject(projectDirectory: string): void {
+  const readText = (path: string): string => readFileSync(join(projectDirectory, path), 'utf8');
+
+  assert.deepEqual(
+    { ...plist.parse(readText('Mizwala/Mizwala.entitlements')) },
+    EXPECTED_ENTITLEMENTS,
+  );
+
+  const infoPlist = plist.parse(readText('Mizwala/Info.plist'));
+  const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  assert.deepEqual(usageKeys.sort(), EXPECTED_USAGE_KEYS);
+  assert.deepEqual(infoPlist.UIBackgroundModes.sort(), EXPECTED_BACKGROUND_MODES);
+
+  for (const language of LANGUAGES) {
+    const path = `Mizwala/Supporting/${language}.lproj/InfoPlist.strings`;
+    for (const key of usageKeys) assert.ok(readText(path).includes(key), `${path} lacks ${key}`);
+  }
+
+  const soundFiles = readdirSync(join(projectDirectory, 'Mizwala')).filter((name) =>
+    /\.(wav|mp3)$/.test(name),
+  );
+  assert.deepEqual(soundFiles.sort(), listExpectedSounds('wav'));
+  const xcodeProject = readText('Mizwala.xcodeproj/project.pbxproj');
+  for (const name of soundFiles) {
+    assert.ok(xcodeProject.includes(`${name} in Resources`), `${name} is not a bundle resource`);
+  }
+}

@@ -1,0 +1,106 @@
+import { parseArgs } from 'node:util';
+import type { Gazetteer } from '@/domain/places/cities';
+import { type Axis, LIMITS, parseCoordinate } from '@/domain/places/coordinates';
+import { describePosition } from '@/domain/places/naming';
+import type { Locality } from '@/domain/places/place';
+import { parseZone } from '@/domain/places/zoneSearch';
+import {
+  ASR_SCHOOLS,
+  AUTOMATIC,
+  type CalculationSettings,
+  HIGH_LAT_RULES,
+} from '@/domain/prayer/conventions';
+import { METHOD_IDS } from '@/domain/prayer/methods';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { fold } from '@/domain/text/fold';
+import { parseWholeNumber, plainText } from '@/domain/text/typed';
+import { type CivilDate, utcDateOf, utcMidnight } from '@/domain/time/civilDate';
+import { dateAt, type Zone } from '@/domain/time/zone';
+
+export interface TimetableOptions {
+  place: Locality;
+  settings: CalculationSettings;
+  startDate: CivilDate;
+  dayCount: number;
+  json: boolean;
+}
+
+const DAY_COUNT_RANGE = { min: 1, max: 3660 };
+const DATE_RANGE = { min: '1970-01-01', max: '2150-12-31' };
+
+const FLAGS = {
+  lat: { type: 'string', default: '' },
+  lng: { type: 'string', default: '' },
+  zone: { type: 'string' },
+  from: { type: 'string' },
+  days: { type: 'string', default: '30' },
+  method: { type: 'string', default: DEFAULT_SETTINGS.method },
+  asr: { type: 'string', default: DEFAULT_SETTINGS.asrSchool },
+  rule: { type: 'string', default: DEFAULT_SETTINGS.highLatRule },
+  json: { type: 'boolean', default: false },
+} as const;
+
+function createFlagError(flag: string, value: string, expected: string): Error {
+  return new Error(`Invalid --${flag} "${value}": expected ${expected}.`);
+}
+
+function parseCoordinateFlag(axis: Axis, value: string): number {
+  const degrees = parseCoordinate(value, axis);
+  if (typeof degrees === 'number') return degrees;
+  throw createFlagError(axis, value, `degrees from -${LIMITS[axis]} to ${LIMITS[axis]}`);
+}
+
+function parseZoneFlag(cities: Gazetteer, value: string): Zone {
+  const result = parseZone(cities, value);
+  if (typeof result === 'object') return result.zone;
+  throw createFlagError('zone', value, 'an IANA time zone such as Europe/London');
+}
+
+function parseDateFlag(value: string): CivilDate {
+  const date = plainText(value);
+  const midnight = utcMidnight(date);
+  // The round trip rejects dates that Date.parse rolls over, such as 2027-02-30.
+  const isCalendarDate = !Number.isNaN(midnight) && utcDateOf(midnight) === date;
+  if (isCalendarDate && date >= DATE_RANGE.min && date <= DATE_RANGE.max) return date;
+  throw createFlagError('from', value, `a date from ${DATE_RANGE.min} to ${DATE_RANGE.max}`);
+}
+
+function parseDayCountFlag(value: string): number {
+  const dayCount = parseWholeNumber(value, DAY_COUNT_RANGE);
+  if (dayCount !== null) return dayCount;
+  throw createFlagError('days', value, `an integer from 1 to ${DAY_COUNT_RANGE.max}`);
+}
+
+function parseEnumFlag<Member extends string>(
+  flag: string,
+  value: string,
+  members: readonly Member[],
+): Member {
+  const member = members.find((candidate) => fold(candidate) === fold(value));
+  if (member) return member;
+  throw createFlagError(flag, value, `one of ${members.join(', ')}`);
+}
+
+/** Parses command-line `args`. An omitted flag takes the value that a fresh install uses. */
+export function parseTimetableOptions(args: string[], cities: Gazetteer): TimetableOptions {
+  const flags = parseArgs({ args, options: FLAGS }).values;
+  const position = {
+    lat: parseCoordinateFlag('lat', flags.lat),
+    lng: parseCoordinateFlag('lng', flags.lng),
+  };
+  const zone = flags.zone === undefined ? undefined : parseZoneFlag(cities, flags.zone);
+  const locality = describePosition(cities, position, zone);
+  const timezone = zone ?? locality.timezone;
+  return {
+    place: { ...locality, timezone },
+    settings: {
+      ...DEFAULT_SETTINGS,
+      method: parseEnumFlag('method', flags.method, [AUTOMATIC, ...METHOD_IDS]),
+      asrSchool: parseEnumFlag('asr', flags.asr, [AUTOMATIC, ...ASR_SCHOOLS]),
+      highLatRule: parseEnumFlag('rule', flags.rule, HIGH_LAT_RULES),
+    },
+    startDate: flags.from === undefined ? dateAt(Date.now(), timezone) : parseDateFlag(flags.from),
+    dayCount: parseDayCountFlag(flags.days),
+    json: flags.json,
+  };
+}
