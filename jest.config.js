@@ -19,7 +19,10 @@ module.exports = {
       ...shared,
       displayName: 'domain',
       testMatch: ['<rootDir>/test/{domain,assets,locales}/**/*.test.ts'],
-      setupFiles: ['<rootDir>/test/support/hermesIntl.ts'],
+      setupFiles: [
+        '<rootDir>/test/support/hermesIntl.ts',
+        '<rootDir>/test/support/seedProperties.ts',
+      ],
     },
     {
       ...shared,
