@@ -7,9 +7,10 @@ import type { Services } from '../Services';
 import type { RecordStore } from '../store/recordStore';
 import type { AlertChannel, AlertPermission } from './AlertAccess';
 import { ALERT_RECORD_NAMES, alertRecordsIn, canPlanFrom } from './alertRecords';
+import type { Alert } from './AlertScheduler';
 import { setupFor } from './channels';
 import { composeAlert } from './compose';
-import { CALL_TIMEOUT, isOverdue, reconcile } from './reconcile';
+import { CALL_TIMEOUT, isOverdue, reconcileAlarms } from './reconcile';
 
 /** What the last sync found. Null stands for whatever it could not read. */
 export interface AlertStatus {
@@ -35,6 +36,18 @@ function orNull<T>(call: Promise<T>): Promise<T | null> {
   return within(CALL_TIMEOUT, call).catch(() => null);
 }
 
+/** Returns `pending` followed by a record for each of `alerts` whose id it lacks. */
+function mergeAlarms(
+  pending: readonly ScheduledAlarm[],
+  alerts: readonly Alert[],
+): ScheduledAlarm[] {
+  const pendingIds = new Set(pending.map(({ id }) => id));
+  const added = alerts
+    .filter(({ id }) => !pendingIds.has(id))
+    .map(({ id, kind, fireAt }) => ({ id, kind, fireAt, osNotificationId: id }));
+  return [...pending, ...added];
+}
+
 export function createAlarmSync(
   services: Pick<Services, 'scheduler' | 'access' | 'clock'>,
   store: RecordStore,
@@ -45,7 +58,7 @@ export function createAlarmSync(
   let status: AlertStatus | null = null;
   let waiting: Promise<AlertStatus> | null = null;
 
-  async function schedule(records: AlertRecords): Promise<Omit<AlertStatus, 'permission'>> {
+  async function scheduleAlarms(records: AlertRecords): Promise<Omit<AlertStatus, 'permission'>> {
     const words = await loadWording(records.settings);
     const before = (await orNull(scheduler.listPending())) ?? store.get('scheduledAlarms');
     const now = clock.now();
@@ -57,7 +70,9 @@ export function createAlarmSync(
     const setup = setupFor(alerts, words.t);
     // Without its channel an alert still comes, with the default tone.
     const prepared = (await orNull(access.prepare(setup))) !== null;
-    const complete = await reconcile(services, before, alerts, now);
+    // Saved first, so that a later sync can cancel these alarms even if listPending fails.
+    await store.set({ scheduledAlarms: mergeAlarms(before, alerts) });
+    const complete = await reconcileAlarms(services, before, alerts, now);
 
     const after = await orNull(scheduler.listPending());
     if (after) await store.set({ scheduledAlarms: after });
@@ -77,7 +92,7 @@ export function createAlarmSync(
     if (!canPlanFrom(store)) return { ...untouched, failed: true };
     const records = alertRecordsIn(store);
     if (!records) return untouched;
-    return { ...untouched, ...(await schedule(records).catch(() => ({ failed: true }))) };
+    return { ...untouched, ...(await scheduleAlarms(records).catch(() => ({ failed: true }))) };
   }
 
   return {

@@ -1,5 +1,5 @@
 import { LATE_LIMIT, type ScheduledAlarm } from '@/domain/alerts/alarm';
-import { MAX_PENDING } from '@/domain/alerts/plan';
+import { PLAN_SLOTS } from '@/domain/alerts/plan';
 import { type Instant, SECOND } from '@/domain/time/instant';
 import { within } from '../async';
 import type { Clock } from '../clock/Clock';
@@ -16,46 +16,66 @@ export function isOverdue({ fireAt }: ScheduledAlarm, now: Instant): boolean {
   return fireAt <= now && now - fireAt <= LATE_LIMIT;
 }
 
+function listObsoleteIds(
+  pending: readonly ScheduledAlarm[],
+  alerts: readonly Alert[],
+  plannedAt: Instant,
+): string[] {
+  const plannedIds = new Set(alerts.map(({ id }) => id));
+  return pending
+    .filter((alarm) => !plannedIds.has(alarm.id) && !isOverdue(alarm, plannedAt))
+    .filter((alarm) => alarm.kind !== 'test' || alarm.fireAt <= plannedAt)
+    .map(({ id }) => id);
+}
+
 /**
- * Makes the system's queue hold `alerts`, which were planned at `plannedAt`. Tells whether every
- * call succeeded.
+ * Changes the system queue from `pending` to `alerts`, which were planned at `plannedAt`. Returns
+ * false if any scheduler call failed.
+ *
+ * Obsolete alarms are cancelled one at a time as their slots are needed, and the remainder last.
+ * The queue therefore never exceeds PLAN_SLOTS, and is not empty if the process is killed.
  */
-export async function reconcile(
+export async function reconcileAlarms(
   { scheduler, clock }: { scheduler: AlertScheduler; clock: Clock },
   pending: readonly ScheduledAlarm[],
   alerts: readonly Alert[],
   plannedAt: Instant,
 ): Promise<boolean> {
-  const wanted = new Set(alerts.map(({ id }) => id));
-  const stays = (alarm: ScheduledAlarm): boolean =>
-    wanted.has(alarm.id) ||
-    isOverdue(alarm, plannedAt) ||
-    (alarm.kind === 'test' && alarm.fireAt > plannedAt);
+  const obsoleteIds = listObsoleteIds(pending, alerts, plannedAt);
+  const queuedIds = new Set(pending.filter(({ kind }) => kind !== 'test').map(({ id }) => id));
+  let succeeded = true;
 
-  const cancels = pending
-    .filter((alarm) => !stays(alarm))
-    .map(
-      ({ id }) =>
-        () =>
-          scheduler.cancel(id),
-    );
-  // Listed alarms are scheduled again too, since Android still lists them after a force-stop.
-  const schedules = alerts.map((alert) => async () => {
-    if (alert.fireAt - clock.now() < MIN_LEAD) return;
-    const denied = (await scheduler.schedule(alert)) === 'denied';
-    // If permission comes back while the app is closed, an old time must not ring.
-    const stale =
-      denied && pending.some(({ id, fireAt }) => id === alert.id && fireAt !== alert.fireAt);
-    if (stale) await scheduler.cancel(alert.id);
-  });
-
-  // One new alarm goes in before the old ones go, so that a killed sync never leaves none.
-  const makeRoom = cancels.splice(0, pending.length < MAX_PENDING ? 0 : 1);
-  const steps = [...makeRoom, ...schedules.splice(0, 1), ...cancels, ...schedules];
-
-  let complete = true;
-  for (const step of steps) {
-    await within(CALL_TIMEOUT, step()).catch(() => (complete = false));
+  function recordFailure(): void {
+    succeeded = false;
   }
-  return complete;
+
+  async function cancelAlarm(id: string): Promise<void> {
+    await within(CALL_TIMEOUT, scheduler.cancel(id));
+    queuedIds.delete(id);
+  }
+
+  async function reserveSlot(id: string): Promise<void> {
+    const maxQueuedCount = queuedIds.has(id) ? PLAN_SLOTS : PLAN_SLOTS - 1;
+    while (queuedIds.size > maxQueuedCount) {
+      const obsoleteId = obsoleteIds.shift();
+      if (obsoleteId === undefined) throw new RangeError(`No free slot for alarm ${id}`);
+      await cancelAlarm(obsoleteId).catch(recordFailure);
+    }
+    queuedIds.add(id);
+  }
+
+  async function scheduleAlert(alert: Alert): Promise<void> {
+    if (alert.fireAt - clock.now() >= MIN_LEAD) {
+      await reserveSlot(alert.id);
+      if ((await within(CALL_TIMEOUT, scheduler.schedule(alert))) !== 'denied') return;
+    }
+    // `alert` was not queued, so a pending alarm with its id and another fireAt must not fire.
+    const hasMoved = pending.some(({ id, fireAt }) => id === alert.id && fireAt !== alert.fireAt);
+    if (hasMoved) await cancelAlarm(alert.id);
+  }
+
+  // Alarms in `pending` are scheduled again, because Android still lists them after a force-stop.
+  for (const alert of alerts) await scheduleAlert(alert).catch(recordFailure);
+  for (const id of obsoleteIds) await cancelAlarm(id).catch(recordFailure);
+  return succeeded;
 }
