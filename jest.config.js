@@ -30,6 +30,8 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['<rootDir>/test/{app,screens,components,hooks,services}/**/*.test.{ts,tsx}'],
       setupFiles: ['<rootDir>/test/support/hermesIntl.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/appSetup.ts'],
+      clearMocks: true,
     },
     {
       ...shared,

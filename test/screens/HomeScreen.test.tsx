@@ -1,0 +1,58 @@
+import { act, screen } from '@testing-library/react-native';
+import * as prayerRowModule from '@/components/clock/PrayerRow';
+import * as wallClockModule from '@/components/clock/WallClock';
+import * as nextPrayerModule from '@/domain/prayer/nextPrayer';
+import { SECOND } from '@/domain/time/instant';
+import { advanceTimers, pressControl, renderApp } from '@/test/support/renderApp';
+
+const prayerRowSpy = jest.spyOn(prayerRowModule, 'PrayerRow');
+const wallClockSpy = jest.spyOn(wallClockModule, 'WallClock');
+const intervalAtSpy = jest.spyOn(nextPrayerModule, 'intervalAt');
+let services;
+
+async function advanceSeconds(secondCount) {
+  for (let second = 0; second < secondCount; second++) {
+    services.clock.advanceTo(services.clock.now() + SECOND);
+    await advanceTimers(SECOND);
+  }
+}
+
+beforeEach(async () => {
+  services = await renderApp();
+});
+
+test('a prayer row has one sentence as its accessible name', () => {
+  expect(screen.getByTestId('prayer-row-dhuhr')).toHaveAccessibleName(
+    'Dhuhr at 12:12, alert: Athan, next prayer, in 2 hours, 12 minutes',
+  );
+});
+
+describe('the one-second tick', () => {
+  test('updates a countdown that is hidden from screen readers', async () => {
+    await advanceSeconds(3);
+    expect(screen.getByText('in 2:11:57', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(screen.queryByText('in 2:11:57')).toBeNull();
+  });
+
+  test.each([
+    ['WallClock', 3, wallClockSpy],
+    ['PrayerRow', 0, prayerRowSpy],
+    ['intervalAt', 0, intervalAtSpy],
+  ])('calls %s %d times in three seconds', async (_, expected, spy) => {
+    expect(spy).toHaveBeenCalled();
+    spy.mockClear();
+    await advanceSeconds(3);
+    expect(spy).toHaveBeenCalledTimes(expected);
+  });
+
+  test.each([
+    ['on another tab', () => pressControl('Adhkar', 'tab')],
+    ['under another screen', () => pressControl(/^Asr at/)],
+    ['in the background', () => act(async () => services.device.setForeground(false))],
+  ])('stops %s', async (_, hideHome) => {
+    await hideHome();
+    wallClockSpy.mockClear();
+    await advanceSeconds(3);
+    expect(wallClockSpy).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,164 @@
+import { DAY, MINUTE, SECOND } from '@/domain/time/instant';
+import { CALL_TIMEOUT } from '@/services/alerts/reconcile';
+import { ALL_ALERTS_ENABLED } from '@/test/support/records';
+import {
+  createSyncedCore,
+  createTestCore,
+  DHUHR,
+  restartCore,
+  updatePrayerAlert,
+  updateSettings,
+} from '@/test/support/services';
+
+/** 35 prayers and the renewal notice. */
+const DEFAULT_ALARM_COUNT = 36;
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('around prayer time', () => {
+  test('a sync one second before Dhuhr keeps its alarm', async () => {
+    const { sync, clock, alerts } = await createSyncedCore();
+    clock.advanceTo(DHUHR.fireAt - SECOND);
+    await sync.run();
+    expect(alerts.fireDue(DHUHR.fireAt, false)).toMatchObject([DHUHR]);
+  });
+
+  test('three syncs in the minute after Dhuhr deliver one athan', async () => {
+    const { sync, clock, alerts } = await createSyncedCore();
+    for (const seconds of [0, 20, 40]) {
+      clock.advanceTo(DHUHR.fireAt + seconds * SECOND);
+      alerts.fireDue(clock.now(), false);
+      await sync.run();
+    }
+    alerts.fireDue(DHUHR.fireAt + 5 * MINUTE, false);
+    expect(alerts.delivered).toMatchObject([DHUHR]);
+  });
+
+  test('an overdue alarm that the system has delayed is not cancelled', async () => {
+    const { sync, clock, alerts } = await createSyncedCore();
+    clock.advanceTo(DHUHR.fireAt + 5 * MINUTE);
+    await sync.run();
+    expect(alerts.queue.has(DHUHR.id)).toBe(true);
+  });
+
+  test('an alarm moved to under two seconds away does not fire at its old time', async () => {
+    const core = await createSyncedCore();
+    core.clock.advanceTo(DHUHR.fireAt - 30 * MINUTE - SECOND);
+    await updatePrayerAlert(core, 'dhuhr', { adjustMinutes: -30 });
+    await core.sync.run();
+    expect(core.alerts.queue.has(DHUHR.id)).toBe(false);
+  });
+});
+
+describe('scheduling', () => {
+  test('concurrent requests schedule each alarm once', async () => {
+    const { sync, scheduler } = createTestCore();
+    jest.spyOn(scheduler, 'schedule');
+    await Promise.all([sync.run(), sync.run(), sync.run()]);
+    expect(scheduler.schedule).toHaveBeenCalledTimes(DEFAULT_ALARM_COUNT);
+  });
+
+  test('listed alarms are scheduled again, as a force-stop requires', async () => {
+    const { sync, scheduler } = await createSyncedCore();
+    jest.spyOn(scheduler, 'schedule');
+    await sync.run();
+    expect(scheduler.schedule).toHaveBeenCalledTimes(DEFAULT_ALARM_COUNT);
+  });
+
+  test('channels are created before the first alarm is scheduled', async () => {
+    const { sync, scheduler, access } = createTestCore();
+    const prepareSpy = jest.spyOn(access, 'prepare');
+    const scheduleSpy = jest.spyOn(scheduler, 'schedule');
+    await sync.run();
+    expect(prepareSpy.mock.invocationCallOrder[0]).toBeLessThan(
+      scheduleSpy.mock.invocationCallOrder[0],
+    );
+  });
+
+  test('silencing a prayer cancels its alarms', async () => {
+    const core = await createSyncedCore();
+    await updatePrayerAlert(core, 'dhuhr', { mode: 'silent' });
+    await core.sync.run();
+    expect(core.alerts.pending().filter(({ id }) => id.includes('dhuhr'))).toEqual([]);
+  });
+
+  test('a language change rewrites pending texts', async () => {
+    const core = await createSyncedCore();
+    await updateSettings(core, { language: 'tr' });
+    await core.sync.run();
+    expect(core.alerts.queue.get(DHUHR.id).title).toBe('Öğle vakti girdi');
+  });
+
+  test('the queue is never empty while every alarm id is replaced', async () => {
+    const { sync, scheduler, clock, alerts } = await createSyncedCore(ALL_ALERTS_ENABLED);
+    const alarmCounts = [];
+    jest.spyOn(scheduler, 'cancel').mockImplementation(async (id) => {
+      alerts.queue.delete(id);
+      alarmCounts.push(alerts.pending().filter(({ kind }) => kind === 'prayer').length);
+    });
+    clock.advanceTo(clock.now() - 30 * DAY);
+    await sync.run();
+    expect(alarmCounts).toHaveLength(62);
+    expect(alarmCounts).not.toContain(0);
+  });
+});
+
+describe('failures', () => {
+  test('one rejected alarm does not stop the others', async () => {
+    const { sync, scheduler, alerts } = createTestCore();
+    jest.spyOn(scheduler, 'schedule').mockRejectedValueOnce(new Error('schedule failed'));
+    await sync.run();
+    expect(alerts.queue.size).toBe(DEFAULT_ALARM_COUNT - 1);
+  });
+
+  test('a call that never settles times out and marks the sync as failed', async () => {
+    const { sync, scheduler } = createTestCore();
+    jest.spyOn(scheduler, 'schedule').mockReturnValueOnce(new Promise(() => {}));
+    const statusPromise = sync.run();
+    await jest.advanceTimersByTimeAsync(CALL_TIMEOUT);
+    expect((await statusPromise).failed).toBe(true);
+  });
+
+  test('rejected cancellations never push the queue over 63 alarms', async () => {
+    const core = await createSyncedCore(ALL_ALERTS_ENABLED);
+    jest.spyOn(core.scheduler, 'cancel').mockRejectedValue(new Error('cancel failed'));
+    await updatePrayerAlert(core, 'dhuhr', { mode: 'silent' });
+    await core.sync.run();
+    expect(core.alerts.queue.size).toBe(63);
+  });
+
+  test('obsolete alarms are cancelled even if listPending always rejects', async () => {
+    const core = createTestCore();
+    jest.spyOn(core.scheduler, 'listPending').mockRejectedValue(new Error('listPending failed'));
+    await core.sync.run();
+    await updatePrayerAlert(core, 'dhuhr', { mode: 'silent' });
+    await restartCore(core).sync.run();
+    expect(core.alerts.queue.has(DHUHR.id)).toBe(false);
+  });
+
+  test('unreadable storage leaves pending alarms unchanged', async () => {
+    const core = await createSyncedCore(ALL_ALERTS_ENABLED);
+    const expected = core.alerts.pending();
+    core.storage.getItem.mockRejectedValue(new Error('getItem failed'));
+    await restartCore(core).sync.run();
+    expect(core.alerts.pending()).toEqual(expected);
+  });
+
+  test.each(['settings', 'places', 'prayerAlerts'])(
+    'a corrupt %s record leaves pending alarms unchanged',
+    async (name) => {
+      const core = await createSyncedCore(ALL_ALERTS_ENABLED);
+      const expected = core.alerts.pending();
+      core.storage.entries.set(`mizwala.${name}`, '{');
+      await restartCore(core).sync.run();
+      expect(core.alerts.pending()).toEqual(expected);
+    },
+  );
+});
+
+test('clearAll during a sync leaves no alarm', async () => {
+  const { sync, alerts } = createTestCore();
+  await Promise.all([sync.run(), sync.clearAll()]);
+  await sync.run();
+  expect(alerts.pending()).toEqual([]);
+});

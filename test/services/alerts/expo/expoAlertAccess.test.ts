@@ -1,0 +1,139 @@
+import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
+import { expoAlertAccess } from '@/services/alerts/expo/expoAlertAccess';
+import { setPlatform } from '@/test/support/platform';
+
+jest.mock('expo-notifications');
+
+const { AndroidAudioUsage, AndroidImportance } = Notifications;
+const CHANNEL = {
+  id: 'current',
+  name: 'Athan',
+  sound: { type: 'athan', file: 'athan_example' },
+  usage: 'notification',
+};
+
+async function prepareChannel(overrides = {}) {
+  await expoAlertAccess.prepare({
+    channels: [{ ...CHANNEL, ...overrides }],
+    validChannelIds: ['current', 'unused'],
+    stopLabel: 'Stop',
+  });
+  return Notifications.setNotificationChannelAsync.mock.lastCall?.[1];
+}
+
+beforeEach(() => {
+  Notifications.getNotificationChannelsAsync.mockResolvedValue([]);
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true, canAskAgain: true });
+});
+
+describe('on Android', () => {
+  beforeEach(() => setPlatform('android'));
+
+  test('an athan channel has high importance and follows the ringer', async () => {
+    await prepareChannel();
+    expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith('current', {
+      name: 'Athan',
+      importance: AndroidImportance.HIGH,
+      enableVibrate: true,
+      audioAttributes: { usage: AndroidAudioUsage.NOTIFICATION },
+      sound: 'athan_example',
+    });
+  });
+
+  test('an alarm channel uses the alarm volume', async () => {
+    expect((await prepareChannel({ usage: 'alarm' })).audioAttributes).toEqual({
+      usage: AndroidAudioUsage.ALARM,
+    });
+  });
+
+  test('a silent channel has sound: null', async () => {
+    expect((await prepareChannel({ sound: { type: 'none' } })).sound).toBeNull();
+  });
+
+  test('a default-tone channel has no sound key', async () => {
+    expect(await prepareChannel({ sound: { type: 'tone' } })).not.toHaveProperty('sound');
+  });
+
+  test('only channels outside validChannelIds are deleted', async () => {
+    Notifications.getNotificationChannelsAsync.mockResolvedValue([
+      { id: 'unused' },
+      { id: 'obsolete' },
+    ]);
+    await prepareChannel();
+    expect(Notifications.deleteNotificationChannelAsync.mock.calls).toEqual([['obsolete']]);
+  });
+
+  test('read reports blocked and silenced channels', async () => {
+    Notifications.getNotificationChannelsAsync.mockResolvedValue([
+      { id: 'audible', importance: AndroidImportance.HIGH, sound: 'custom' },
+      { id: 'blocked', importance: AndroidImportance.NONE, sound: 'custom' },
+      { id: 'silenced', importance: AndroidImportance.HIGH, sound: null },
+    ]);
+    expect((await expoAlertAccess.read()).blockedChannelIds).toEqual(['blocked', 'silenced']);
+  });
+
+  test.each([
+    [30, false],
+    [31, true],
+    [32, true],
+    [33, false],
+  ])('on API level %d exactAlarmsRevocable is %s', async (apiLevel, expected) => {
+    setPlatform('android', apiLevel);
+    expect((await expoAlertAccess.read()).exactAlarmsRevocable).toBe(expected);
+  });
+
+  test.each([
+    [true, 1],
+    [false, 0],
+  ])(
+    'with status "denied" and canAskAgain=%s, request prompts %d times',
+    async (canAskAgain, expected) => {
+      Notifications.getPermissionsAsync.mockResolvedValue({
+        status: 'denied',
+        granted: false,
+        canAskAgain,
+      });
+      await expoAlertAccess.request();
+      expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(expected);
+    },
+  );
+
+  test('openChannelSettings sends the package and channel id', async () => {
+    await expoAlertAccess.openChannelSettings('current');
+    expect(Linking.sendIntent).toHaveBeenCalledWith(
+      'android.settings.CHANNEL_NOTIFICATION_SETTINGS',
+      [
+        { key: 'android.provider.extra.APP_PACKAGE', value: 'app.mizwala' },
+        { key: 'android.provider.extra.CHANNEL_ID', value: 'current' },
+      ],
+    );
+  });
+});
+
+describe('on iOS', () => {
+  beforeEach(() => setPlatform('ios'));
+
+  test('no channel is created', async () => {
+    await prepareChannel();
+    expect(Notifications.setNotificationChannelAsync).not.toHaveBeenCalled();
+  });
+
+  test('the Stop action opens the app', async () => {
+    await prepareChannel();
+    expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalledWith('athan', [
+      { identifier: 'stop', buttonTitle: 'Stop', options: { opensAppToForeground: true } },
+    ]);
+  });
+
+  test('read reports that sounds are off', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({
+      granted: true,
+      ios: { allowsSound: false },
+    });
+    expect(await expoAlertAccess.read()).toMatchObject({
+      soundsOn: false,
+      blockedChannelIds: null,
+    });
+  });
+});

@@ -1,0 +1,16 @@
+import { HOUR, MINUTE } from '@/domain/time/instant';
+import { systemClock } from '@/services/clock/systemClock';
+
+test.each([
+  [HOUR, 1],
+  [-HOUR, 1],
+  [0, 0],
+])('a clock change of %d ms notifies %d times', (shiftMs, expected) => {
+  jest.useFakeTimers();
+  const listener = jest.fn();
+  const unsubscribe = systemClock.onJump(listener);
+  jest.setSystemTime(Date.now() + shiftMs);
+  jest.advanceTimersByTime(MINUTE);
+  unsubscribe();
+  expect(listener).toHaveBeenCalledTimes(expected);
+});

@@ -1,0 +1,22 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Mizwala } from '@/app/Mizwala';
+import { createFakeServices } from './services';
+
+/** Runs pending promises and the timers due within `durationMs`, then flushes React updates. */
+export function advanceTimers(durationMs = 0) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Renders the whole app with React Native components, fake timers and the given `services`. */
+export async function renderApp(services = createFakeServices()) {
+  jest.useFakeTimers();
+  render(<Mizwala services={services} />);
+  await screen.findByTestId('tab-home', { includeHiddenElements: true });
+  await advanceTimers();
+  return services;
+}
+
+export async function pressControl(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTimers();
+}

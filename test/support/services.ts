@@ -1,0 +1,95 @@
+import { coreOf } from '@/services/core';
+import { createListeners } from '@/services/listeners';
+import { MemoryAlerts } from './memoryAlerts';
+import { createMemoryStorage } from './memoryStorage';
+import { buildStorageEntries } from './records';
+
+/** London's Dhuhr on the default test date. */
+export const DHUHR = { id: 'prayer.dhuhr.2027-01-07', fireAt: Date.parse('2027-01-07T12:12Z') };
+
+function createFakeClock(initialTime) {
+  const jumpListeners = createListeners();
+  let currentTime = initialTime;
+  return {
+    now: () => currentTime,
+    onJump: jumpListeners.add,
+    /** Simulates elapsed time: listeners are not notified. */
+    advanceTo(time) {
+      currentTime = time;
+    },
+    /** Simulates a manual clock change: listeners are notified. */
+    jumpTo(time) {
+      currentTime = time;
+      jumpListeners.notify();
+    },
+  };
+}
+
+function createFakeDevice() {
+  const foregroundListeners = createListeners();
+  let isForeground = true;
+  return {
+    locale: jest.fn(() => ({
+      languageTags: ['en-GB'],
+      clock24: true,
+      firstWeekday: 1,
+      zone: 'Europe/London',
+    })),
+    isForeground: () => isForeground,
+    onForegroundChange: foregroundListeners.add,
+    setForeground(value) {
+      isForeground = value;
+      foregroundListeners.notify(value);
+    },
+    openSettings: jest.fn(),
+    setLanguage: jest.fn(),
+    tick: jest.fn(),
+  };
+}
+
+/** Creates fake Services whose storage holds `buildStorageEntries(records)` and whose clock reads `now`. */
+export function createFakeServices({ now = '2027-01-07T10:00Z', ...records } = {}) {
+  const alerts = new MemoryAlerts();
+  return {
+    alerts,
+    scheduler: alerts.scheduler,
+    access: alerts.access,
+    inbox: alerts.inbox,
+    clock: createFakeClock(Date.parse(now)),
+    device: createFakeDevice(),
+    storage: createMemoryStorage(buildStorageEntries(records)),
+    player: { play: jest.fn((playback) => jest.fn(playback.onEnd)) },
+    location: {
+      locate: jest.fn(async () => 'denied'),
+      locateQuietly: jest.fn(async () => null),
+      requestPermission: jest.fn(async () => false),
+      watchCompass: jest.fn(() => jest.fn()),
+    },
+  };
+}
+
+export function createTestCore(options = {}) {
+  return coreOf(createFakeServices(options));
+}
+
+export async function createSyncedCore(options = {}) {
+  const core = createTestCore(options);
+  await core.sync.run();
+  return core;
+}
+
+/** Simulates a new process: a new store and sync over the same storage and notification queue. */
+export function restartCore(core) {
+  return coreOf({ ...core });
+}
+
+export function updateSettings({ store }, changes) {
+  return store.set({ settings: { ...store.get('settings'), ...changes } });
+}
+
+export function updatePrayerAlert({ store }, prayer, changes) {
+  const prayerAlerts = store.get('prayerAlerts');
+  return store.set({
+    prayerAlerts: { ...prayerAlerts, [prayer]: { ...prayerAlerts[prayer], ...changes } },
+  });
+}
