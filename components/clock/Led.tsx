@@ -32,6 +32,6 @@ export function Led({ digits, size, color }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   face: { fontFamily: FONTS.led, textAlign: 'right' },
-  lit: { position: 'absolute', width: '100%' },
+  lit: { position: 'absolute', width: '100%', zIndex: 1 },
   unlit: { opacity: 0.09 },
 });
