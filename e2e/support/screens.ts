@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+import { getButton, getPrayerRow, getVisibleText, launchApp, navigateBack, openTab } from './app';
+import { advanceToAlarm } from './devControls';
+
+/**
+ * Navigates from a fresh install through every screen and awaits `onScreen(screenName)` on each.
+ * `messages` is the locale file of the browser's language.
+ */
+export async function visitAllScreens(page: Page, messages, onScreen) {
+  const clickButton = (name) => getButton(page, name).first().click();
+  const clickBack = () => navigateBack(page, messages.common.back);
+  const clickNext = () => page.getByTestId('onboarding-next').click();
+  async function reportScreen(screenName, expectedText) {
+    await getVisibleText(page, expectedText).first().waitFor();
+    await onScreen(screenName);
+  }
+
+  await launchApp(page, { now: '2027-02-19T11:10:05Z', position: '24.47,39.61', heading: '150' });
+  await reportScreen('onboarding-language', messages.app.tagline);
+  await clickNext();
+  await reportScreen('onboarding-location', messages.onboarding.locationTitle);
+  await clickNext();
+  await reportScreen('onboarding-alerts', messages.onboarding.alertsTitle);
+  await clickNext();
+  await reportScreen('home', messages.methods.UmmAlQura);
+
+  await clickButton(messages.mute.title);
+  await reportScreen('mute-dialog', messages.mute.body);
+  await clickButton(messages.common.cancel);
+
+  await getPrayerRow(page, 'maghrib').click();
+  await reportScreen('prayer-alert', messages.prayerAlert.adjust);
+  await clickBack();
+
+  await openTab(page, 'qibla');
+  await reportScreen('qibla', messages.qibla.right);
+
+  await openTab(page, 'adhkar');
+  await reportScreen('adhkar', messages.adhkar.categories.waking);
+  await clickButton(messages.adhkar.categories.waking);
+  await reportScreen('adhkar-reader', messages.adhkar.tap);
+  await clickBack();
+
+  await openTab(page, 'calendar');
+  await reportScreen('calendar', messages.calendar.occasions.ramadan);
+
+  await openTab(page, 'ramadan');
+  await reportScreen('ramadan', messages.ramadan.toIftar);
+
+  await openTab(page, 'khatma');
+  await reportScreen('khatma-empty', messages.khatma.empty);
+  await clickButton(messages.khatma.start);
+  await reportScreen('khatma-form', messages.khatma.startDate);
+  await clickButton(messages.common.save);
+  await reportScreen('khatma-plan', messages.khatma.mark);
+
+  await openTab(page, 'settings');
+  await reportScreen('settings', messages.settings.hijriOffset);
+  for (const [screenName, rowTitle, expectedText] of [
+    ['language', messages.settings.language, 'Bahasa Indonesia'],
+    ['method', messages.calculation.method, messages.calculation.customHelp],
+    ['asr-school', messages.calculation.asrSchool, messages.calculation.help.Hanafi],
+    ['high-latitude-rule', messages.calculation.highLatRule, messages.calculation.ruleHelp],
+    ['alert-health', messages.health.title, messages.health.clear],
+    ['about', messages.about.title, messages.about.promise],
+  ]) {
+    await clickButton(rowTitle);
+    await reportScreen(screenName, expectedText);
+    await clickBack();
+  }
+
+  await clickButton(messages.place.title);
+  await reportScreen('place', messages.place.private);
+  await page.getByRole('textbox').fill('london');
+  await reportScreen('place-search', 'Ontario');
+  await clickButton(messages.place.coordinates);
+  await clickButton(messages.common.save);
+  await reportScreen('coordinates', messages.coordinates.empty);
+
+  await advanceToAlarm(page, 'prayer.maghrib.2027-02-19');
+  await reportScreen('athan', messages.athan.now);
+}
