@@ -9,7 +9,9 @@ export const test = baseTest.extend({
     page.on('console', (message) => {
       if (message.type() === 'error') errors.push(message.text());
     });
-    page.on('websocket', (socket) => externalUrls.push(socket.url()));
+    page.on('websocket', (socket) => {
+      if (new URL(socket.url()).host !== new URL(baseURL).host) externalUrls.push(socket.url());
+    });
     await page.route(
       (url) => url.origin !== baseURL,
       (route) => {
