@@ -4,6 +4,7 @@ import { RADIUS, SPACE } from '@/constants/layout';
 import { TYPE } from '@/constants/type';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useWording } from '@/contexts/WordingContext';
+import { Directed } from './Directed';
 import { Text } from './Text';
 
 interface Props extends TextInputProps {
@@ -19,24 +20,27 @@ export function Field({ label, error, ...props }: Props): ReactNode {
       <Text kind="secondary" style={styles.label}>
         {label}
       </Text>
-      <TextInput
-        aria-label={label}
-        aria-invalid={error !== undefined}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        keyboardAppearance={palette.dark ? 'dark' : 'light'}
-        {...props}
-        style={[
-          styles.input,
-          {
-            color: palette.text,
-            backgroundColor: palette.card,
-            borderColor: error ? palette.danger : palette.secondary,
-            textAlign: direction === 'rtl' ? 'right' : 'left',
-          },
-        ]}
-      />
+      {/* In a right-to-left container, input without letters such as -0.12 renders as 0.12-. */}
+      <Directed direction="ltr">
+        <TextInput
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          keyboardAppearance={palette.dark ? 'dark' : 'light'}
+          {...props}
+          style={[
+            styles.input,
+            {
+              color: palette.text,
+              backgroundColor: palette.card,
+              borderColor: error ? palette.danger : palette.secondary,
+              textAlign: direction === 'rtl' ? 'right' : 'left',
+            },
+          ]}
+        />
+      </Directed>
       {error !== undefined && (
         <Text kind="secondary" role="alert" aria-live="polite" color={palette.danger}>
           {error}
