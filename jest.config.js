@@ -6,7 +6,7 @@ const shared = {
       {
         presets: ['babel-preset-expo'],
         plugins: ['@babel/plugin-transform-dynamic-import'],
-        caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+        caller: { name: 'metro', bundler: 'metro', platform: 'ios', supportsReactCompiler: true },
       },
     ],
   },

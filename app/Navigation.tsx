@@ -8,7 +8,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, use, useEffect, useMemo, useState } from 'react';
 import { Directed } from '@/components/ui/Directed';
 import type { Routes } from '@/constants/routes';
-import { useCore, useRecord } from '@/contexts/CoreContext';
+import { useCore, useSetting } from '@/contexts/CoreContext';
 import { PlaceContext } from '@/contexts/PlaceContext';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useWording } from '@/contexts/WordingContext';
@@ -24,7 +24,7 @@ export function Navigation(): ReactNode {
   const navigation = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
   const hasPlace = use(PlaceContext) !== null;
-  const settled = useRecord('settings').onboarded && hasPlace;
+  const settled = useSetting('onboarded') && hasPlace;
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: ground } }),
     [dark, ground],

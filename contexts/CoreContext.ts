@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import type { Settings } from '@/domain/settings';
 import type { Core } from '@/services/core';
 import type { RecordName, Records } from '@/services/store/records';
 import { requiredContext } from './required';
@@ -8,4 +9,10 @@ export const [CoreContext, useCore] = requiredContext<Core>('Core');
 export function useRecord<Name extends RecordName>(name: Name): Records[Name] {
   const { store } = useCore();
   return useSyncExternalStore(store.subscribe, () => store.get(name));
+}
+
+/** Subscribes to one setting, so that a change to another does not re-render the caller. */
+export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
+  const { store } = useCore();
+  return useSyncExternalStore(store.subscribe, () => store.get('settings')[key]);
 }

@@ -1,7 +1,8 @@
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { activePlace, type Place } from '@/domain/places/place';
+import type { CalculationSettings } from '@/domain/prayer/conventions';
 import { createTimetable, type Timetable } from '@/domain/prayer/timetable';
-import { useRecord } from './CoreContext';
+import { useRecord, useSetting } from './CoreContext';
 import { requiredContext } from './required';
 
 interface Whereabouts {
@@ -12,9 +13,22 @@ interface Whereabouts {
 /** Null during onboarding. The screens that call `usePlace` exist only once there is a Place. */
 export const [PlaceContext, usePlace] = requiredContext<Whereabouts>('A Place');
 
+/** Returns the same object until a setting that affects prayer times changes. */
+function useCalculationSettings(): CalculationSettings {
+  const method = useSetting('method');
+  const asrSchool = useSetting('asrSchool');
+  const highLatRule = useSetting('highLatRule');
+  const customFajrAngle = useSetting('customFajrAngle');
+  const customIshaAngle = useSetting('customIshaAngle');
+  return useMemo(
+    () => ({ method, asrSchool, highLatRule, customFajrAngle, customIshaAngle }),
+    [method, asrSchool, highLatRule, customFajrAngle, customIshaAngle],
+  );
+}
+
 export function PlaceProvider({ children }: PropsWithChildren): ReactNode {
   const place = activePlace(useRecord('places'));
-  const settings = useRecord('settings');
+  const settings = useCalculationSettings();
   const prayerAlerts = useRecord('prayerAlerts');
   const value = useMemo(
     () => (place ? { place, timetable: createTimetable(place, settings, prayerAlerts) } : null),

@@ -1,13 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { DARK, LIGHT, type Palette } from '@/constants/palette';
-import { useRecord } from './CoreContext';
+import { useSetting } from './CoreContext';
 import { requiredContext } from './required';
 
 export const [ThemeContext, usePalette] = requiredContext<Palette>('Theme');
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const { theme } = useRecord('settings');
+  const theme = useSetting('theme');
   const system = useColorScheme();
   const dark = (theme === 'system' ? system : theme) === 'dark';
   return <ThemeContext value={dark ? DARK : LIGHT}>{children}</ThemeContext>;

@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { loadWording, type Wording } from '@/locales/wording';
-import { useCore, useRecord } from './CoreContext';
+import { useCore, useSetting } from './CoreContext';
 import { requiredContext } from './required';
 
 export const [WordingContext, useWording] = requiredContext<Wording>('Wording');
@@ -11,7 +11,8 @@ export function WordingProvider({
   children,
 }: PropsWithChildren<{ initial: Wording }>): ReactNode {
   const { device } = useCore();
-  const { language, clock24 } = useRecord('settings');
+  const language = useSetting('language');
+  const clock24 = useSetting('clock24');
   const [wording, setWording] = useState(initial);
 
   useEffect(() => {

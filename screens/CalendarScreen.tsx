@@ -7,7 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useRecord } from '@/contexts/CoreContext';
+import { useSetting } from '@/contexts/CoreContext';
 import { useWording } from '@/contexts/WordingContext';
 import { hijriOf } from '@/domain/calendar/hijri';
 import { type CivilDate, monthStart } from '@/domain/time/civilDate';
@@ -18,7 +18,7 @@ export default function CalendarScreen(): ReactNode {
   const today = useToday();
   const [picked, setPicked] = useState<CivilDate | null>(null);
   const chosen = picked ?? today;
-  const hijri = hijriOf(chosen, useRecord('settings').hijriOffset);
+  const hijri = hijriOf(chosen, useSetting('hijriOffset'));
   return (
     <Screen
       title={t('tabs.calendar')}

@@ -7,7 +7,7 @@ import { HijriOffsetRow } from '@/components/settings/HijriOffsetRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { useRecord } from '@/contexts/CoreContext';
+import { useSetting } from '@/contexts/CoreContext';
 import { useWording } from '@/contexts/WordingContext';
 import { ramadanFrom } from '@/domain/calendar/ramadan';
 import { useToday } from '@/hooks/useToday';
@@ -15,7 +15,7 @@ import { useToday } from '@/hooks/useToday';
 export default function RamadanScreen(): ReactNode {
   const { t } = useWording();
   const today = useToday();
-  const ramadan = ramadanFrom(today, useRecord('settings').hijriOffset);
+  const ramadan = ramadanFrom(today, useSetting('hijriOffset'));
   return (
     <Screen title={t('tabs.ramadan')}>
       {ramadan ? (

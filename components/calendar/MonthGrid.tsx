@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { SPACE } from '@/constants/layout';
-import { useCore, useRecord } from '@/contexts/CoreContext';
+import { useCore, useSetting } from '@/contexts/CoreContext';
 import { requiredContext } from '@/contexts/required';
 import { type CalendarDay, calendarMonth } from '@/domain/calendar/month';
 import { type CivilDate, monthStart } from '@/domain/time/civilDate';
@@ -42,7 +42,7 @@ const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 /** The library lays out the weeks. Its header does not mirror, and its today is the device's. */
 export function MonthGrid({ chosen, onChoose }: Props): ReactNode {
   const { firstWeekday } = useCore().device.locale();
-  const { hijriOffset } = useRecord('settings');
+  const hijriOffset = useSetting('hijriOffset');
   const today = useToday();
   const month = monthStart(chosen);
   const days = useMemo(() => calendarMonth(month, hijriOffset), [month, hijriOffset]);

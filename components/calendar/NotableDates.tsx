@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useRecord } from '@/contexts/CoreContext';
+import { useSetting } from '@/contexts/CoreContext';
 import { useWording } from '@/contexts/WordingContext';
 import { calendarMonth } from '@/domain/calendar/month';
 import type { CivilDate } from '@/domain/time/civilDate';
@@ -15,7 +15,7 @@ export function NotableDates({
   onChoose(date: CivilDate): void;
 }): ReactNode {
   const { t, ...words } = useWording();
-  const rows = calendarMonth(month, useRecord('settings').hijriOffset).flatMap(
+  const rows = calendarMonth(month, useSetting('hijriOffset')).flatMap(
     ({ date, hijri, occasion }) =>
       hijri && occasion ? (
         <Row

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { BOARD } from '@/constants/palette';
-import { useRecord } from '@/contexts/CoreContext';
+import { useSetting } from '@/contexts/CoreContext';
 import { usePlace } from '@/contexts/PlaceContext';
 import { useWording } from '@/contexts/WordingContext';
 import { hijriOf } from '@/domain/calendar/hijri';
@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 
 export function Dates({ board: { today, now } }: { board: Board }): ReactNode {
   const words = useWording();
-  const { hijriOffset } = useRecord('settings');
+  const hijriOffset = useSetting('hijriOffset');
   const { maghrib } = usePlace().timetable.day(today);
   const hijri = hijriOf(today, hijriOffset);
   const tonight = now >= maghrib.at && hijriOf(today, hijriOffset + 1);

@@ -21,6 +21,8 @@ export function History({
     <FlatList
       data={finished}
       initialNumToRender={4}
+      maxToRenderPerBatch={4}
+      windowSize={3}
       contentContainerStyle={[CONTENT, styles.list]}
       ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={

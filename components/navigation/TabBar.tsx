@@ -1,20 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { TAB_ICONS } from '@/constants/icons';
 import { COLUMN, SPACE, TARGET } from '@/constants/layout';
 import type { TabName } from '@/constants/routes';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
-import { TabIcon } from './TabIcon';
+import { TabButton } from './TabButton';
 
-const LABEL_SIZE = 10;
-
-/** Labels are always laid out, so that they can be measured, but show only where all of them fit. */
+/** Shows the labels only if the widest one fits `tabWidth`. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useWording();
   const palette = usePalette();
   const { width } = useWindowDimensions();
   const [labelWidths, setLabelWidths] = useState<Record<string, number>>({});
@@ -22,7 +15,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const barWidth = Math.min(width - SPACE.sm, COLUMN.maxWidth);
   const tabWidth = Math.max(TARGET, (barWidth - SPACE.lg) / state.routes.length);
   const widths = Object.values(labelWidths);
-  const labelled = widths.length > 0 && Math.max(...widths) + SPACE.xs <= tabWidth;
+  const allLabelsFit = widths.length > 0 && Math.max(...widths) + SPACE.xs <= tabWidth;
+
+  function openTab(name: TabName): void {
+    navigation.navigate(name);
+  }
+
+  function saveLabelWidth(name: TabName, labelWidth: number): void {
+    // A hidden screen reports a width of 0, which must not replace the measured width.
+    if (labelWidth === 0) return;
+    setLabelWidths((previous) =>
+      previous[name] === labelWidth ? previous : { ...previous, [name]: labelWidth },
+    );
+  }
 
   return (
     <View
@@ -38,38 +43,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         },
       ]}
     >
-      {state.routes.map((route, index) => {
-        const name = route.name as TabName;
-        const label = t(`tabs.${name}`);
-        const focused = index === state.index;
-        const color = focused ? palette.primary : palette.secondary;
-        return (
-          <Touchable
-            key={name}
-            testID={`tab-${name}`}
-            role="tab"
-            aria-label={label}
-            aria-selected={focused}
-            onPress={() => navigation.navigate(name)}
-            style={[styles.tab, { width: tabWidth }, labelled && styles.labelled]}
-          >
-            <TabIcon name={TAB_ICONS[name]} color={color} focused={focused} />
-            <View aria-hidden style={[styles.labelRoom, !labelled && styles.unseen]}>
-              <Text
-                color={color}
-                maxFontSizeMultiplier={1.4}
-                onLayout={({ nativeEvent: { layout } }) =>
-                  setLabelWidths((known) => ({ ...known, [name]: layout.width }))
-                }
-                style={styles.label}
-              >
-                {label}
-              </Text>
-            </View>
-            {focused && <View style={[styles.mark, { backgroundColor: color }]} />}
-          </Touchable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          name={route.name as TabName}
+          width={tabWidth}
+          isFocused={index === state.index}
+          isLabelVisible={allLabelsFit}
+          onPress={openTab}
+          onLabelLayout={saveLabelWidth}
+        />
+      ))}
     </View>
   );
 }
@@ -84,17 +68,4 @@ const styles = StyleSheet.create({
     borderRadius: 32,
     overflow: 'hidden',
   },
-  tab: { alignItems: 'center', justifyContent: 'center', flexShrink: 1, minWidth: 0, height: 62 },
-  labelled: { paddingBottom: 14 },
-  labelRoom: {
-    position: 'absolute',
-    top: 38,
-    left: -100,
-    right: -100,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-  unseen: { opacity: 0 },
-  label: { fontSize: LABEL_SIZE, lineHeight: 14, fontWeight: '500' },
-  mark: { position: 'absolute', bottom: 4, width: 4, height: 4, borderRadius: 2 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { BOARD } from '@/constants/palette';
-import { useRecord } from '@/contexts/CoreContext';
+import { useSetting } from '@/contexts/CoreContext';
 import { usePlace } from '@/contexts/PlaceContext';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useWording } from '@/contexts/WordingContext';
@@ -26,7 +26,7 @@ export function FastBoard({ ramadan }: { ramadan: Ramadan }): ReactNode {
   const { board } = usePalette();
   const { timetable } = usePlace();
   const { now, today } = useBoard();
-  const next = nextFastTime(timetable, now, useRecord('settings').hijriOffset);
+  const next = nextFastTime(timetable, now, useSetting('hijriOffset'));
   const daysAway = daysBetween(today, ramadan.start);
   const date = next?.date ?? today;
   const goal = t(next?.prayer === 'fajr' ? 'ramadan.toSuhoor' : 'ramadan.toIftar');

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { CalculationTopic } from '@/constants/routes';
-import { useRecord } from '@/contexts/CoreContext';
+import { useSetting } from '@/contexts/CoreContext';
 import { usePlace } from '@/contexts/PlaceContext';
 import { useWording } from '@/contexts/WordingContext';
 import { useCalculationChoices } from '@/hooks/useCalculationChoices';
@@ -18,7 +18,7 @@ export function CalculationRow({ topic }: { topic: CalculationTopic }): ReactNod
   const { t } = useWording();
   const { nameOf } = useCalculationChoices(topic);
   const { method, methodId } = usePlace().timetable;
-  const choice = useRecord('settings')[topic];
+  const choice = useSetting(topic);
   return (
     <Row
       icon={ICONS[topic]}

@@ -12,8 +12,11 @@ export function numberIn({ min, max }: Range): Schema<number> {
   return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 }
 
-export function wholeIn(range: Range): Schema<number> {
-  return v.pipe(numberIn(range), v.integer());
+/** One predicate in place of a pipeline, because it runs twice for each of thousands of Khatma logs. */
+export function createIntegerSchema({ min, max }: Range): Schema<number> {
+  return v.custom<number>(
+    (value) => typeof value === 'number' && Number.isInteger(value) && value >= min && value <= max,
+  );
 }
 
 /** An object in which a bad or missing field takes its default and costs no other. */

@@ -22,7 +22,15 @@ import { CUSTOM_ANGLE, METHOD_IDS } from '@/domain/prayer/methods';
 import { byPrayer } from '@/domain/prayer/prayers';
 import { DEFAULT_SETTINGS, type Settings, THEMES } from '@/domain/settings';
 import type { Zone } from '@/domain/time/zone';
-import { civilDate, fields, list, numberIn, type Schema, timeOfDay, wholeIn } from './lenient';
+import {
+  civilDate,
+  fields,
+  list,
+  numberIn,
+  type Schema,
+  timeOfDay,
+  createIntegerSchema,
+} from './lenient';
 
 export interface Records extends Wishes, Khatma {
   places: Place[];
@@ -42,7 +50,7 @@ export interface PhoneDefaults extends Pick<Settings, 'language' | 'clock24'> {
 }
 
 const position = { lat: numberIn({ min: -90, max: 90 }), lng: numberIn({ min: -180, max: 180 }) };
-const units = wholeIn({ min: 0, max: TOTAL_UNITS.page });
+const units = createIntegerSchema({ min: 0, max: TOTAL_UNITS.page });
 
 /** Each schema accepts anything, and gives a fresh install's record for `undefined`. */
 export function recordSchemas({ zone, ...phone }: PhoneDefaults): {
@@ -58,7 +66,7 @@ export function recordSchemas({ zone, ...phone }: PhoneDefaults): {
         highLatRule: v.picklist(HIGH_LAT_RULES),
         customFajrAngle: numberIn(CUSTOM_ANGLE),
         customIshaAngle: numberIn(CUSTOM_ANGLE),
-        hijriOffset: wholeIn(HIJRI_OFFSET),
+        hijriOffset: createIntegerSchema(HIJRI_OFFSET),
         clock24: v.boolean(),
         theme: v.picklist(THEMES),
         morningReminder: v.nullable(timeOfDay),
@@ -85,19 +93,22 @@ export function recordSchemas({ zone, ...phone }: PhoneDefaults): {
         fields(DEFAULT_PRAYER_ALERTS[prayer], {
           mode: v.picklist(modesFor(prayer)),
           voiceId: v.string(),
-          preMinutes: wholeIn(PRE_MINUTES),
-          adjustMinutes: wholeIn(ADJUST_MINUTES),
+          preMinutes: createIntegerSchema(PRE_MINUTES),
+          adjustMinutes: createIntegerSchema(ADJUST_MINUTES),
         }),
       ),
     ),
     ramadanAlarm: fields(DEFAULT_RAMADAN_ALARM, {
       suhoorEnabled: v.boolean(),
-      suhoorMinutesBefore: wholeIn(SUHOOR_MINUTES),
+      suhoorMinutesBefore: createIntegerSchema(SUHOOR_MINUTES),
       iftarEnabled: v.boolean(),
     }),
     mute: v.fallback(
       v.nullable(
-        v.object({ from: wholeIn({ min: 0, max: Date.UTC(2200) }), span: v.picklist(MUTE_SPANS) }),
+        v.object({
+          from: createIntegerSchema({ min: 0, max: Date.UTC(2200) }),
+          span: v.picklist(MUTE_SPANS),
+        }),
       ),
       null,
     ),
@@ -112,14 +123,18 @@ export function recordSchemas({ zone, ...phone }: PhoneDefaults): {
     lastTap: v.fallback(v.nullable(v.string()), null),
     declinedSpots: list(v.object(position)),
     dhikrProgress: list(
-      v.object({ dhikrId: v.string(), date: civilDate, count: wholeIn({ min: 0, max: 100 }) }),
+      v.object({
+        dhikrId: v.string(),
+        date: civilDate,
+        count: createIntegerSchema({ min: 0, max: 100 }),
+      }),
     ),
     khatmaPlans: list(
       v.pipe(
         v.object({
           id: v.number(),
           startDate: civilDate,
-          targetDays: v.fallback(wholeIn(TARGET_DAYS), TARGET_DAYS.usual),
+          targetDays: v.fallback(createIntegerSchema(TARGET_DAYS), TARGET_DAYS.usual),
           unit: v.fallback(v.picklist(KHATMA_UNITS), 'page'),
           completedUnits: v.fallback(units, 0),
           status: v.fallback(v.picklist(KHATMA_STATUSES), 'active'),

@@ -42,3 +42,16 @@ test('a failed write is shown to the user', async () => {
   await pressControl('Silent', 'radio');
   expect(screen.getByText(/Your last change could not be saved/)).toBeOnTheScreen();
 });
+
+test.each([
+  ['Qibla', '119°'],
+  ['Adhkar', 'After prayer'],
+  ['Calendar', 'January 2027'],
+  ['Ramadan', '32 days until Ramadan'],
+  ['Khatma', 'Start a khatma'],
+  ['Settings', 'Automatic · Moonsighting Committee'],
+])('the %s tab renders with native components', async (tabName, expectedText) => {
+  await renderApp();
+  await pressControl(tabName, 'tab');
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
