@@ -21,28 +21,35 @@ interface Neighbour {
   km: number;
 }
 
-function neighbours(cities: Gazetteer, position: Position, withinKm: number): Neighbour[] {
-  const { lats, lngs } = cities;
-  const latSpan = (withinKm / KM_PER_DEGREE) * COORDINATE_SCALE;
+/** Returns the ranks of all cities in a bounding box that reaches `radiusKm` from `position`. */
+function findRanksInBox({ lats, lngs }: Gazetteer, position: Position, radiusKm: number): number[] {
+  const latSpan = (radiusKm / KM_PER_DEGREE) * COORDINATE_SCALE;
   const lngSpan = latSpan / Math.cos(position.lat * RADIANS);
-  const south = position.lat * COORDINATE_SCALE - latSpan;
-  const north = south + 2 * latSpan;
-  const found: Neighbour[] = [];
+  const minLat = position.lat * COORDINATE_SCALE - latSpan;
+  const maxLat = minLat + 2 * latSpan;
+  const ranks: number[] = [];
   for (let rank = 0; rank < lats.length; rank++) {
     const lat = lats[rank] ?? NaN;
-    if (lat < south || lat > north) continue;
-    const apart = Math.abs((lngs[rank] ?? NaN) - position.lng * COORDINATE_SCALE);
-    if (apart > lngSpan && apart < 360 * COORDINATE_SCALE - lngSpan) continue;
-    const city = cityAt(cities, rank);
-    found.push({ city, km: distanceKm(position, city) });
+    if (lat < minLat || lat > maxLat) continue;
+    const lngDelta = Math.abs((lngs[rank] ?? NaN) - position.lng * COORDINATE_SCALE);
+    if (lngDelta <= lngSpan || lngDelta >= 360 * COORDINATE_SCALE - lngSpan) ranks.push(rank);
   }
-  return found.filter(({ km }) => km <= withinKm).sort((a, b) => a.km - b.km);
+  return ranks;
 }
 
-function closestNeighbours(cities: Gazetteer, position: Position): Neighbour[] {
-  for (const km of Object.values(REACH_KM)) {
-    const found = neighbours(cities, position, km);
-    if (found.length > 0) return found;
+/** Returns the cities within the smallest REACH_KM radius that contains any, nearest first. */
+function findNearestCities(cities: Gazetteer, position: Position): Neighbour[] {
+  const candidateRanks = findRanksInBox(cities, position, REACH_KM.country);
+  for (const radiusKm of Object.values(REACH_KM)) {
+    const neighbours: Neighbour[] = [];
+    for (const rank of candidateRanks) {
+      const lat = (cities.lats[rank] ?? NaN) / COORDINATE_SCALE;
+      // Skips the haversine formula for most candidates.
+      if (Math.abs(lat - position.lat) * KM_PER_DEGREE > radiusKm) continue;
+      const km = distanceKm(position, { lat, lng: (cities.lngs[rank] ?? NaN) / COORDINATE_SCALE });
+      if (km <= radiusKm) neighbours.push({ city: cityAt(cities, rank), km });
+    }
+    if (neighbours.length > 0) return neighbours.sort((a, b) => a.km - b.km);
   }
   return [];
 }
@@ -77,7 +84,7 @@ export function localityOf(city: City, phoneZone: Zone): Locality {
  * decides the side of a border, and the zone where no city is near.
  */
 export function describePosition(cities: Gazetteer, { lat, lng }: Position, hint?: Zone): Locality {
-  const around = closestNeighbours(cities, { lat, lng });
+  const around = findNearestCities(cities, { lat, lng });
   const fallbackZone = hint ?? nauticalZone(lng);
   const nowhere = { lat, lng, name: '', localNames: {}, timezone: fallbackZone, country: null };
   const closest = around[0];
