@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { launchOnboardedApp } from './support/app';
 import { expect, test } from './support/fixtures';
 import { visitAllScreens } from './support/screens';
 import { emulateTextScale } from './support/textScale';
@@ -57,3 +58,13 @@ for (const [locale, viewport, fontScale] of [
     });
   });
 }
+
+test('tab labels are hidden when the bar is too narrow for them', async ({ page }) => {
+  await launchOnboardedApp(page, { records: { settings: { language: 'ar' } } });
+  const labelContainer = page
+    .getByTestId('tab-settings')
+    .locator('[aria-hidden]', { hasText: 'الإعدادات' });
+  await expect(labelContainer).toHaveCSS('opacity', '1');
+  await page.setViewportSize(SMALL_PHONE);
+  await expect(labelContainer).toHaveCSS('opacity', '0');
+});

@@ -13,9 +13,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const [labelWidths, setLabelWidths] = useState<Record<string, number>>({});
 
   const barWidth = Math.min(width - SPACE.sm, COLUMN.maxWidth);
-  const tabWidth = Math.max(TARGET, (barWidth - SPACE.lg) / state.routes.length);
+  const paddedTabWidth = (barWidth - SPACE.lg) / state.routes.length;
+  const tabWidth = Math.max(TARGET, paddedTabWidth);
+  // Without end padding, the bar's rounded corners would clip the first and last label.
+  const hasEndPadding = paddedTabWidth >= TARGET;
   const widths = Object.values(labelWidths);
-  const allLabelsFit = widths.length > 0 && Math.max(...widths) + SPACE.xs <= tabWidth;
+  const allLabelsFit =
+    hasEndPadding && widths.length > 0 && Math.max(...widths) + SPACE.xs <= tabWidth;
 
   function openTab(name: TabName): void {
     navigation.navigate(name);
