@@ -10,6 +10,11 @@ export function channelIdOf(sound: AlertSound, usage: AlertChannel['usage']): st
   return `${usage}.${'file' in sound ? sound.file : sound.type}.v${CHANNEL_VERSION}`;
 }
 
+/** Whether `id` has the format of `channelIdOf`, at any CHANNEL_VERSION. */
+export function isAlertChannelId(id: string): boolean {
+  return /^(notification|alarm)\.\w+\.v\d+$/.test(id);
+}
+
 function channel(name: string, sound: AlertSound, usage: AlertChannel['usage']): AlertChannel {
   return { id: channelIdOf(sound, usage), name, sound, usage };
 }

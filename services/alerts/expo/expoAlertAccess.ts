@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import appConfig from '@/app.json';
 import type { AlertAccess, AlertChannel, AlertSetup } from '../AlertAccess';
+import { isAlertChannelId } from '../channels';
 import { ATHAN_CATEGORY, STOP_ACTION } from './payload';
 
 /** From Android 13 the app holds USE_EXACT_ALARM, which the user cannot withdraw. */
@@ -26,7 +27,9 @@ async function prepareChannels({ channels, validChannelIds }: AlertSetup): Promi
     ),
   );
   for (const { id } of await Notifications.getNotificationChannelsAsync()) {
-    if (!validChannelIds.includes(id)) await Notifications.deleteNotificationChannelAsync(id);
+    // Libraries own channels too: expo-audio's playback service needs its own while an athan plays.
+    const isObsolete = isAlertChannelId(id) && !validChannelIds.includes(id);
+    if (isObsolete) await Notifications.deleteNotificationChannelAsync(id);
   }
 }
 

@@ -16,7 +16,7 @@ const CHANNEL = {
 async function prepareChannel(overrides = {}) {
   await expoAlertAccess.prepare({
     channels: [{ ...CHANNEL, ...overrides }],
-    validChannelIds: ['current', 'unused'],
+    validChannelIds: ['current', 'notification.unused.v1'],
     stopLabel: 'Stop',
   });
   return Notifications.setNotificationChannelAsync.mock.lastCall?.[1];
@@ -57,11 +57,29 @@ describe('on Android', () => {
 
   test('only channels outside validChannelIds are deleted', async () => {
     Notifications.getNotificationChannelsAsync.mockResolvedValue([
-      { id: 'unused' },
-      { id: 'obsolete' },
+      { id: 'notification.unused.v1' },
+      { id: 'notification.obsolete.v1' },
     ]);
     await prepareChannel();
-    expect(Notifications.deleteNotificationChannelAsync.mock.calls).toEqual([['obsolete']]);
+    expect(Notifications.deleteNotificationChannelAsync.mock.calls).toEqual([
+      ['notification.obsolete.v1'],
+    ]);
+  });
+
+  test('an alarm channel of an earlier version is deleted', async () => {
+    Notifications.getNotificationChannelsAsync.mockResolvedValue([
+      { id: 'alarm.suhoor_chime_1.v0' },
+    ]);
+    await prepareChannel();
+    expect(Notifications.deleteNotificationChannelAsync.mock.calls).toEqual([
+      ['alarm.suhoor_chime_1.v0'],
+    ]);
+  });
+
+  test('the channel of expo-audio’s playback service is not deleted', async () => {
+    Notifications.getNotificationChannelsAsync.mockResolvedValue([{ id: 'expo_audio_channel' }]);
+    await prepareChannel();
+    expect(Notifications.deleteNotificationChannelAsync).not.toHaveBeenCalled();
   });
 
   test('read reports blocked and silenced channels', async () => {
