@@ -1,9 +1,10 @@
-import { type ReactNode, useReducer } from 'react';
+import type { ReactNode } from 'react';
 import { intervalAt } from '@/domain/prayer/nextPrayer';
 import { createTimetable } from '@/domain/prayer/timetable';
 import { alertRecordsIn } from '@/services/alerts/alertRecords';
 import { coreOf } from '@/services/core';
 import { controls } from './controls';
+import { DevSwitch } from './DevSwitch';
 import { NEW_YORK } from './fixedLocation';
 import { alerts, allowAlerts, clock, device, location, services } from './standIns';
 
@@ -26,39 +27,45 @@ async function jumpToNextPrayer(): Promise<void> {
   clock.set(intervalAt(timetable, clock.now()).next.at);
 }
 
+/** On a phone, permissions and position change while the app is in the background. */
+function emitForegroundChange(): void {
+  device.setForeground(device.isForeground());
+}
+
+function setPosition(position: string): void {
+  controls.setPosition(position);
+  emitForegroundChange();
+}
+
+function setAlertsAllowed(isAllowed: boolean): void {
+  allowAlerts(isAllowed);
+  emitForegroundChange();
+}
+
 export function DevControls(): ReactNode {
-  const [, redraw] = useReducer((count: number) => count + 1, 0);
-
-  /** On a phone these change while the user is away from the app, so each ends with a return to it. */
-  function outside(change: () => void): void {
-    change();
-    device.setForeground(device.isForeground());
-    redraw();
-  }
-
-  const switches: [string, boolean, (on: boolean) => void][] = [
-    ['Alerts allowed', alerts.permission.granted, allowAlerts],
-    [
-      'Location allowed',
-      location.answer !== 'denied',
-      (on) => controls.setPosition(on ? NEW_YORK : 'denied'),
-    ],
-    ['In the foreground', device.isForeground(), device.setForeground],
-  ];
-
   return (
     <div style={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 8, padding: 8 }}>
       <button onClick={jumpToNextPrayer}>Jump to the next prayer</button>
       {Object.entries(CITIES).map(([city, position]) => (
-        <button key={city} onClick={() => outside(() => controls.setPosition(position))}>
+        <button key={city} onClick={() => setPosition(position)}>
           {city}
         </button>
       ))}
-      {switches.map(([label, on, set]) => (
-        <label key={label}>
-          <input type="checkbox" checked={on} onChange={() => outside(() => set(!on))} /> {label}
-        </label>
-      ))}
+      <DevSwitch
+        label="Alerts allowed"
+        getValue={() => alerts.permission.granted}
+        onChange={setAlertsAllowed}
+      />
+      <DevSwitch
+        label="Location allowed"
+        getValue={() => location.answer !== 'denied'}
+        onChange={(isAllowed) => setPosition(isAllowed ? NEW_YORK : 'denied')}
+      />
+      <DevSwitch
+        label="In the foreground"
+        getValue={device.isForeground}
+        onChange={device.setForeground}
+      />
       <label>
         Heading{' '}
         <input type="range" max={359} onChange={({ target }) => location.face(target.value)} />

@@ -2,10 +2,11 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { SPACE } from '@/constants/layout';
-import { useCore, useSetting } from '@/contexts/CoreContext';
+import { useSetting } from '@/contexts/CoreContext';
 import { requiredContext } from '@/contexts/required';
 import { type CalendarDay, calendarMonth } from '@/domain/calendar/month';
 import { type CivilDate, monthStart } from '@/domain/time/civilDate';
+import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { useToday } from '@/hooks/useToday';
 import { Card } from '../ui/Card';
 import { DayCell } from './DayCell';
@@ -41,7 +42,7 @@ const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 
 /** The library lays out the weeks. Its header does not mirror, and its today is the device's. */
 export function MonthGrid({ chosen, onChoose }: Props): ReactNode {
-  const { firstWeekday } = useCore().device.locale();
+  const firstWeekday = useDeviceLocale('firstWeekday');
   const hijriOffset = useSetting('hijriOffset');
   const today = useToday();
   const month = monthStart(chosen);

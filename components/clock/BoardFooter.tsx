@@ -2,23 +2,23 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { BOARD } from '@/constants/palette';
-import { useCore } from '@/contexts/CoreContext';
 import { usePlace } from '@/contexts/PlaceContext';
 import { useWording } from '@/contexts/WordingContext';
 import { isEstimated } from '@/domain/prayer/timetable';
 import { offsetAt } from '@/domain/time/zone';
 import { useAlertReach } from '@/hooks/useAlertReach';
 import type { Board } from '@/hooks/useBoard';
+import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { Text } from '../ui/Text';
 
 export function BoardFooter({ board: { now, rows } }: { board: Board }): ReactNode {
   const { t } = useWording();
-  const { device } = useCore();
+  const deviceZone = useDeviceLocale('zone');
   const { zone, methodId } = usePlace().timetable;
   const reach = useAlertReach();
   const lines = [
     Object.values(rows).some(isEstimated) && `≈ ${t('home.estimated')}`,
-    offsetAt(now, zone) !== offsetAt(now, device.locale().zone) && t('home.zone', { zone }),
+    offsetAt(now, zone) !== offsetAt(now, deviceZone) && t('home.zone', { zone }),
     [t(`methods.${methodId}`), reach].filter(Boolean).join(' · '),
   ];
   return (
