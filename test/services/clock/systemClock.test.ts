@@ -14,3 +14,14 @@ test.each([
   unsubscribe();
   expect(listener).toHaveBeenCalledTimes(expected);
 });
+
+test('one timer runs from the first subscription until the last one ends', () => {
+  jest.useFakeTimers();
+  const unsubscribeFirst = systemClock.onJump(jest.fn());
+  const unsubscribeSecond = systemClock.onJump(jest.fn());
+  expect(jest.getTimerCount()).toBe(1);
+  unsubscribeFirst();
+  expect(jest.getTimerCount()).toBe(1);
+  unsubscribeSecond();
+  expect(jest.getTimerCount()).toBe(0);
+});
