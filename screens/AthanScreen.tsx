@@ -8,7 +8,7 @@ import { COLUMN, SPACE } from '@/constants/layout';
 import { ATHAN } from '@/constants/palette';
 import type { ScreenProps } from '@/constants/routes';
 import { useWording } from '@/contexts/WordingContext';
-import { LATE_LIMIT } from '@/domain/alerts/alarm';
+import { isTooLate } from '@/domain/alerts/alarm';
 import { useNow } from '@/hooks/useNow';
 import { usePlayback } from '@/hooks/usePlayback';
 
@@ -18,7 +18,7 @@ export default function AthanScreen({ navigation, route }: ScreenProps<'Athan'>)
   const { bottom } = useSafeAreaInsets();
   const { playing, play, stop } = usePlayback();
   const title = t(`prayers.${prayer}`);
-  const tense = useNow() - at > LATE_LIMIT ? 'athan.past' : 'athan.now';
+  const tense = isTooLate(at, useNow()) ? 'athan.past' : 'athan.now';
 
   const call = useEffectEvent(() => route.params.play && play({ ...route.params.play, title }));
   useEffect(() => void call(), [route.params]);

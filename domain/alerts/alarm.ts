@@ -24,4 +24,8 @@ export interface ScheduledAlarm {
 }
 
 /** An athan later than this is shown but not played. */
-export const LATE_LIMIT = 20 * MINUTE;
+const LATE_LIMIT = 20 * MINUTE;
+
+export function isTooLate(fireAt: Instant, now: Instant): boolean {
+  return now - fireAt > LATE_LIMIT;
+}

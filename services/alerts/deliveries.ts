@@ -1,5 +1,5 @@
 import type { Routes } from '@/constants/routes';
-import { LATE_LIMIT } from '@/domain/alerts/alarm';
+import { isTooLate } from '@/domain/alerts/alarm';
 import type { Core } from '../core';
 import type { Unsubscribe } from '../listeners';
 import type { AlertDelivery } from './AlertInbox';
@@ -15,7 +15,7 @@ export function followDeliveries(
   open: (opening: Opening) => void,
 ): Unsubscribe {
   return inbox.subscribe(async ({ how, alert }) => {
-    const onTime = clock.now() - alert.fireAt <= LATE_LIMIT;
+    const onTime = !isTooLate(alert.fireAt, clock.now());
     const file = onTime && alert.sound.type === 'athan' ? alert.sound.file : null;
     if (how === 'arrived') {
       if (file) open({ alert, play: { file, occasion: 'automatic' } });

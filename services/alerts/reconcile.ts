@@ -1,4 +1,4 @@
-import { LATE_LIMIT, type ScheduledAlarm } from '@/domain/alerts/alarm';
+import { isTooLate, type ScheduledAlarm } from '@/domain/alerts/alarm';
 import { PLAN_SLOTS } from '@/domain/alerts/plan';
 import { type Instant, SECOND } from '@/domain/time/instant';
 import { within } from '../async';
@@ -13,7 +13,7 @@ const MIN_LEAD = 2 * SECOND;
 
 /** Still pending after its time: a dozing Android phone will yet show it. */
 export function isOverdue({ fireAt }: ScheduledAlarm, now: Instant): boolean {
-  return fireAt <= now && now - fireAt <= LATE_LIMIT;
+  return fireAt <= now && !isTooLate(fireAt, now);
 }
 
 function listObsoleteIds(

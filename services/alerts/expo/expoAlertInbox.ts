@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { LATE_LIMIT } from '@/domain/alerts/alarm';
+import { isTooLate } from '@/domain/alerts/alarm';
 import type { AlertInbox } from '../AlertInbox';
 import { payloadOf, STOP_ACTION } from './payload';
 
@@ -10,7 +10,7 @@ Notifications.setNotificationHandler({
   async handleNotification({ request }) {
     const alert = payloadOf(request);
     const athan = alert?.sound.type === 'athan';
-    const late = athan && Date.now() - alert.fireAt > LATE_LIMIT;
+    const late = athan && isTooLate(alert.fireAt, Date.now());
     // While the app is starting nobody listens, so the system has to sound the athan.
     const shown = !athan || late || subscribers === 0;
     return {
