@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM_ARGS, findChromium } from './scripts/chromium';
+import { getLaunchOptions } from './scripts/chromium';
 
 const EXPORT_PORT = 8092;
 export const DEV_SERVER_PORT = 8093;
@@ -17,7 +17,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'America/New_York',
     actionTimeout: 15_000,
-    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
+    launchOptions: getLaunchOptions(),
   },
   webServer: [
     { command: `npm run serve:dev -- --port ${EXPORT_PORT}`, port: EXPORT_PORT },

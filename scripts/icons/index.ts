@@ -1,7 +1,7 @@
 // Draws assets/images. It needs Chromium.
 import { chromium } from '@playwright/test';
 import { BOARD, LIGHT } from '@/constants/palette';
-import { findChromium } from '../chromium';
+import { getLaunchOptions } from '../chromium';
 import { command } from '../command';
 import { sundial } from './sundial';
 
@@ -16,7 +16,7 @@ const ICONS = [
 ];
 
 void command(async () => {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(getLaunchOptions());
   for (const { name, size, ground = 'none', art } of ICONS) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`<body style="margin:0;display:grid;background:${ground}">${art}`);
