@@ -9,8 +9,9 @@ import { expoAlertInbox } from '@/services/alerts/expo/expoAlertInbox';
 import { expoAlertScheduler } from '@/services/alerts/expo/expoAlertScheduler';
 import { expoSoundPlayer } from '@/services/audio/expoSoundPlayer';
 import { systemClock } from '@/services/clock/systemClock';
-import { coreOf } from '@/services/core';
+import { getAppServices } from '@/services/appServices';
 import { expoDevice } from '@/services/device/expoDevice';
+import { expoFilePicker } from '@/services/files/expoFilePicker';
 import { expoLocationSource } from '@/services/location/expoLocationSource';
 import type { Services } from '@/services/Services';
 
@@ -21,10 +22,11 @@ const services: Services = {
   location: expoLocationSource,
   player: expoSoundPlayer,
   device: expoDevice,
+  filePicker: expoFilePicker,
   clock: systemClock,
   storage: AsyncStorage,
 };
 
 void preventAutoHideAsync();
-void syncInBackground(coreOf(services).sync);
+void syncInBackground(getAppServices(services).sync);
 registerRootComponent(() => createElement(Mizwala, { services }));

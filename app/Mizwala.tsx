@@ -1,30 +1,30 @@
 import { type ReactNode, useCallback } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { CoreContext } from '@/contexts/CoreContext';
+import { ServicesContext } from '@/contexts/ServicesContext';
 import { PlaceProvider } from '@/contexts/PlaceContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
-import { WordingProvider } from '@/contexts/WordingContext';
+import { LocalizationProvider } from '@/contexts/LocalizationContext';
 import { useLoaded } from '@/hooks/useLoaded';
-import { coreOf } from '@/services/core';
+import { getAppServices } from '@/services/appServices';
 import type { Services } from '@/services/Services';
 import { Navigation } from './Navigation';
 import { start } from './start';
 
 export function Mizwala({ services }: { services: Services }): ReactNode {
-  const core = coreOf(services);
-  const wording = useLoaded(useCallback(() => start(core), [core]));
+  const core = getAppServices(services);
+  const localization = useLoaded(useCallback(() => start(core), [core]));
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      {wording && (
-        <CoreContext value={core}>
+      {localization && (
+        <ServicesContext value={core}>
           <ThemeProvider>
-            <WordingProvider initial={wording}>
+            <LocalizationProvider initial={localization}>
               <PlaceProvider>
                 <Navigation />
               </PlaceProvider>
-            </WordingProvider>
+            </LocalizationProvider>
           </ThemeProvider>
-        </CoreContext>
+        </ServicesContext>
       )}
     </SafeAreaProvider>
   );

@@ -8,18 +8,18 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, use, useEffect, useMemo, useState } from 'react';
 import { Directed } from '@/components/ui/Directed';
 import type { Routes } from '@/constants/routes';
-import { useCore, useSetting } from '@/contexts/CoreContext';
+import { useServices, useSetting } from '@/contexts/ServicesContext';
 import { PlaceContext } from '@/contexts/PlaceContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { followDeliveries } from '@/services/alerts/deliveries';
 import { keepInSync } from '@/services/alerts/keepInSync';
 import { openAlert } from './openAlert';
 import { Screens } from './Screens';
 
 export function Navigation(): ReactNode {
-  const core = useCore();
-  const { t, direction } = useWording();
+  const core = useServices();
+  const { t, direction } = useLocalization();
   const { dark, ground } = usePalette();
   const navigation = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);

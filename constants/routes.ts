@@ -6,7 +6,10 @@ import type { Prayer } from '@/domain/prayer/prayers';
 import type { Instant } from '@/domain/time/instant';
 
 export type TabName = 'home' | 'qibla' | 'adhkar' | 'calendar' | 'ramadan' | 'khatma' | 'settings';
-export type TabRoutes = Record<TabName, undefined>;
+export type TabRoutes = Record<Exclude<TabName, 'ramadan'>, undefined> & {
+  /** `openedAt` changes with each alert that opens the tab, which then scrolls to its countdown. */
+  ramadan: { openedAt: Instant } | undefined;
+};
 
 export type CalculationTopic = 'method' | 'asrSchool' | 'highLatRule';
 
@@ -27,7 +30,14 @@ export type Routes = {
   Language: undefined;
   About: undefined;
   AdhkarReader: { category: DhikrCategory; fresh?: boolean };
+  EverydayDuas: undefined;
+  Dua: { dhikrId: string };
   KhatmaForm: undefined;
+  Method: undefined;
+  Mosque: undefined;
+  MosqueMatch: undefined;
+  MosqueImport: undefined;
+  HijriCalendar: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,28 +1,30 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import { loadWording, type Wording } from '@/locales/wording';
-import { useCore, useSetting } from './CoreContext';
+import { loadLocalization, type Localization } from '@/locales/localization';
+import { useServices, useSetting } from './ServicesContext';
 import { requiredContext } from './required';
 
-export const [WordingContext, useWording] = requiredContext<Wording>('Wording');
+export const [LocalizationContext, useLocalization] = requiredContext<Localization>('Localization');
 
 /** The old language stays up until the new one has loaded, so that no screen loses its state. */
-export function WordingProvider({
+export function LocalizationProvider({
   initial,
   children,
-}: PropsWithChildren<{ initial: Wording }>): ReactNode {
-  const { device } = useCore();
+}: PropsWithChildren<{ initial: Localization }>): ReactNode {
+  const { device } = useServices();
   const language = useSetting('language');
   const clock24 = useSetting('clock24');
-  const [wording, setWording] = useState(initial);
+  const [localization, setLocalization] = useState(initial);
 
   useEffect(() => {
-    if (wording.language === language && wording.clock24 === clock24) return;
+    if (localization.language === language && localization.clock24 === clock24) return;
     let wanted = true;
-    void loadWording({ language, clock24 }).then((loaded) => wanted && setWording(loaded));
+    void loadLocalization({ language, clock24 }).then(
+      (loaded) => wanted && setLocalization(loaded),
+    );
     return () => void (wanted = false);
-  }, [wording, language, clock24]);
+  }, [localization, language, clock24]);
 
-  useEffect(() => device.setLanguage(wording.language), [device, wording.language]);
+  useEffect(() => device.setLanguage(localization.language), [device, localization.language]);
 
-  return <WordingContext value={wording}>{children}</WordingContext>;
+  return <LocalizationContext value={localization}>{children}</LocalizationContext>;
 }

@@ -1,8 +1,8 @@
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
-import { activePlace, type Place } from '@/domain/places/place';
+import { getActivePlace, type Place } from '@/domain/places/place';
 import type { CalculationSettings } from '@/domain/prayer/conventions';
 import { createTimetable, type Timetable } from '@/domain/prayer/timetable';
-import { useRecord, useSetting } from './CoreContext';
+import { useRecord, useSetting } from './ServicesContext';
 import { requiredContext } from './required';
 
 interface Whereabouts {
@@ -27,12 +27,11 @@ function useCalculationSettings(): CalculationSettings {
 }
 
 export function PlaceProvider({ children }: PropsWithChildren): ReactNode {
-  const place = activePlace(useRecord('places'));
+  const place = getActivePlace(useRecord('places'));
   const settings = useCalculationSettings();
-  const prayerAlerts = useRecord('prayerAlerts');
   const value = useMemo(
-    () => (place ? { place, timetable: createTimetable(place, settings, prayerAlerts) } : null),
-    [place, settings, prayerAlerts],
+    () => (place ? { place, timetable: createTimetable(place, settings) } : null),
+    [place, settings],
   );
   return <PlaceContext value={value}>{children}</PlaceContext>;
 }

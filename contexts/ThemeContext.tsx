@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { DARK, LIGHT, type Palette } from '@/constants/palette';
-import { useSetting } from './CoreContext';
+import { useSetting } from './ServicesContext';
 import { requiredContext } from './required';
 
 export const [ThemeContext, usePalette] = requiredContext<Palette>('Theme');

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { intervalAt } from '@/domain/prayer/nextPrayer';
 import { createTimetable } from '@/domain/prayer/timetable';
 import { alertRecordsIn } from '@/services/alerts/alertRecords';
-import { coreOf } from '@/services/core';
+import { getAppServices } from '@/services/appServices';
 import { controls } from './controls';
 import { DevSwitch } from './DevSwitch';
 import { NEW_YORK } from './fixedLocation';
@@ -19,11 +19,11 @@ const CITIES = {
 };
 
 async function jumpToNextPrayer(): Promise<void> {
-  const { store, sync } = coreOf(services);
+  const { store, sync } = getAppServices(services);
   await sync.run();
   const records = alertRecordsIn(store);
   if (!records) return;
-  const timetable = createTimetable(records.place, records.settings, records.prayerAlerts);
+  const timetable = createTimetable(records.place, records.settings);
   clock.set(intervalAt(timetable, clock.now()).next.at);
 }
 

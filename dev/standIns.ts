@@ -5,6 +5,7 @@ import { createListeners } from '@/services/listeners';
 import type { Services } from '@/services/Services';
 import { MemoryAlerts } from '@/test/support/memoryAlerts';
 import { createBrowserDevice } from './browserDevice';
+import { browserFilePicker } from './browserFilePicker';
 import { createFixedLocation, NEW_YORK } from './fixedLocation';
 import { createMovableClock } from './movableClock';
 
@@ -59,6 +60,7 @@ export const services: Services = {
   location,
   player,
   device,
+  filePicker: browserFilePicker,
   clock,
   storage: AsyncStorage,
 };

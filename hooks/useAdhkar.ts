@@ -1,5 +1,5 @@
 import ADHKAR from '@/assets/data/adhkar.json';
-import { useCore, useRecord } from '@/contexts/CoreContext';
+import { useServices, useRecord } from '@/contexts/ServicesContext';
 import type { DhikrCategory, DhikrItem } from '@/domain/adhkar/dhikr';
 import { countOf, countOnce, reset } from '@/domain/adhkar/progress';
 import { memoize } from '@/domain/memoize';
@@ -22,7 +22,7 @@ export interface Round {
 }
 
 export function useAdhkar(category: DhikrCategory): Round {
-  const { store } = useCore();
+  const { store } = useServices();
   const progress = useRecord('dhikrProgress');
   const today = useToday();
   const adhkar = adhkarIn(category);

@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
-import { useCore } from '@/contexts/CoreContext';
+import { useServices } from '@/contexts/ServicesContext';
 import type { AlertStatus } from '@/services/alerts/alarmSync';
 
 export function useAlertStatus(): AlertStatus | null {
-  const { sync } = useCore();
+  const { sync } = useServices();
   return useSyncExternalStore(sync.subscribe, sync.status);
 }

@@ -1,7 +1,7 @@
 import type { CalculationTopic } from '@/constants/routes';
-import { useRecord } from '@/contexts/CoreContext';
+import { useRecord } from '@/contexts/ServicesContext';
 import { usePlace } from '@/contexts/PlaceContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import {
   ASR_SCHOOLS,
   asrSchoolIn,
@@ -29,7 +29,7 @@ export function useCalculationChoices(topic: CalculationTopic): {
   nameOf(choice: Choice): string;
   helpFor(choice: Choice): string;
 } {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { country } = usePlace().place;
   const settings = useRecord('settings');
 

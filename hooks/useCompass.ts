@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useCore } from '@/contexts/CoreContext';
+import { useServices } from '@/contexts/ServicesContext';
 import { usePlace } from '@/contexts/PlaceContext';
 import { turnBetween } from '@/domain/places/geometry';
 import { declinationAt } from '@/domain/qibla/declination';
@@ -20,7 +20,7 @@ export type CompassState = Facing | CompassFailure | 'waiting';
 
 /** Runs the sensor only while the screen shows, and ticks once on facing `bearing`. */
 export function useCompass(bearing: number): { compass: CompassState; allow(): Promise<void> } {
-  const { location, device, clock } = useCore();
+  const { location, device, clock } = useServices();
   const { place } = usePlace();
   const showing = useShowing();
   const [compass, setCompass] = useState<CompassState>('waiting');

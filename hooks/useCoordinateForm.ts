@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useCore } from '@/contexts/CoreContext';
+import { useServices } from '@/contexts/ServicesContext';
 import type { Gazetteer } from '@/domain/places/cities';
 import {
   type CoordinateFault,
@@ -27,7 +27,7 @@ interface CoordinateForm {
 }
 
 export function useCoordinateForm(cities: Gazetteer, initial?: Locality): CoordinateForm {
-  const { device } = useCore();
+  const { device } = useServices();
   const [start] = useState<Texts>(() =>
     initial
       ? {

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { useCore } from '@/contexts/CoreContext';
+import { useServices } from '@/contexts/ServicesContext';
 import type { DeviceLocale } from '@/services/device/Device';
 
 /**
@@ -7,6 +7,6 @@ import type { DeviceLocale } from '@/services/device/Device';
  * cache a direct `device.locale()` call during render.
  */
 export function useDeviceLocale<Key extends 'zone' | 'firstWeekday'>(key: Key): DeviceLocale[Key] {
-  const { device } = useCore();
+  const { device } = useServices();
   return useSyncExternalStore(device.onForegroundChange, () => device.locale()[key]);
 }

@@ -1,16 +1,14 @@
 import { useEffect, useSyncExternalStore } from 'react';
-import { useCore, useRecord } from '@/contexts/CoreContext';
+import { useServices, useRecord } from '@/contexts/ServicesContext';
 import type { Khatma } from '@/domain/khatma/khatma';
 
 const NAMES = ['khatmaPlans', 'khatmaLogs'] as const;
 
 /** Null until read. These records grow for years, so the app's start does not read them. */
 export function useKhatma(): [Khatma | null, (change: (khatma: Khatma) => Khatma) => void] {
-  const { store } = useCore();
+  const { store } = useServices();
   const khatma = { khatmaPlans: useRecord('khatmaPlans'), khatmaLogs: useRecord('khatmaLogs') };
-  const ready = useSyncExternalStore(store.subscribe, () =>
-    NAMES.every((name) => ['read', 'damaged'].includes(store.readState(name))),
-  );
+  const ready = useSyncExternalStore(store.subscribe, () => NAMES.every(store.isLoaded));
   useEffect(() => void store.load(NAMES), [store]);
   return [
     ready ? khatma : null,

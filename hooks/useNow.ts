@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
-import { useCore } from '@/contexts/CoreContext';
+import { useServices } from '@/contexts/ServicesContext';
 import { type Instant, MINUTE } from '@/domain/time/instant';
 
 /**
@@ -8,7 +8,7 @@ import { type Instant, MINUTE } from '@/domain/time/instant';
  * minutes, so only a clock or a countdown needs seconds.
  */
 export function useNow(period = MINUTE): Instant {
-  const { clock, device } = useCore();
+  const { clock, device } = useServices();
   const navigation = useNavigation();
 
   const subscribe = useCallback(

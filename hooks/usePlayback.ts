@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { useCore } from '@/contexts/CoreContext';
+import { useServices } from '@/contexts/ServicesContext';
 import type { Playback } from '@/services/audio/SoundPlayer';
 
 interface Player {
@@ -12,7 +12,7 @@ interface Player {
 
 /** A screen's own sound, which stops when the screen is left. */
 export function usePlayback(): Player {
-  const { player } = useCore();
+  const { player } = useServices();
   const [playing, setPlaying] = useState<string | null>(null);
   const stopper = useRef<() => void>(undefined);
 

@@ -7,14 +7,14 @@ import type { Instant } from '@/domain/time/instant';
 import { dateAt } from '@/domain/time/zone';
 import { useNow } from './useNow';
 
-export interface Board extends Interval {
+export interface PrayerSchedule extends Interval {
   now: Instant;
   today: CivilDate;
   /** Today's times, except that the next prayer's row shows the time being counted down to. */
   rows: PrayerDay;
 }
 
-export function useBoard(): Board {
+export function usePrayerSchedule(): PrayerSchedule {
   const { timetable } = usePlace();
   const now = useNow();
   return useMemo(() => {

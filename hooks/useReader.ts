@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
-import { useCore } from '@/contexts/CoreContext';
+import { useServices } from '@/contexts/ServicesContext';
 import type { DhikrCategory, DhikrItem } from '@/domain/adhkar/dhikr';
 import { useAdhkar } from './useAdhkar';
 
@@ -19,7 +19,7 @@ interface Reader {
 }
 
 export function useReader(category: DhikrCategory, fresh: boolean): Reader {
-  const { device } = useCore();
+  const { device } = useServices();
   const round = useAdhkar(category);
   const { adhkar, remaining } = round;
 

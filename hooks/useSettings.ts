@@ -1,10 +1,8 @@
-import { useCore, useRecord } from '@/contexts/CoreContext';
+import { useRecord, useServices } from '@/contexts/ServicesContext';
 import type { Settings } from '@/domain/settings';
+import { updateSettings } from '@/services/actions/settings';
 
 export function useSettings(): [Settings, (changes: Partial<Settings>) => void] {
-  const { store } = useCore();
-  return [
-    useRecord('settings'),
-    (changes) => void store.set({ settings: { ...store.get('settings'), ...changes } }),
-  ];
+  const { store } = useServices();
+  return [useRecord('settings'), (changes) => void updateSettings(store, changes)];
 }

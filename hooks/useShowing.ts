@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
-import { useCore } from '@/contexts/CoreContext';
+import { useServices } from '@/contexts/ServicesContext';
 
 /** Whether this screen has focus, with the app in the foreground. */
 export function useShowing(): boolean {
-  const { device } = useCore();
+  const { device } = useServices();
   const foreground = useSyncExternalStore(device.onForegroundChange, device.isForeground);
   return useIsFocused() && foreground;
 }

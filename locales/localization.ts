@@ -13,7 +13,7 @@ import { loadLanguage } from './i18n';
 import type { Messages } from './keys';
 
 /** Dates and times are put together here, not by Intl, so that digits are 0–9 in every language. */
-export interface Wording {
+export interface Localization {
   t: TFunction;
   language: Language;
   clock24: boolean;
@@ -40,14 +40,14 @@ export interface Wording {
   place(place: Locality): string;
 }
 
-export async function loadWording({
+export async function loadLocalization({
   language,
   clock24,
-}: Pick<Settings, 'language' | 'clock24'>): Promise<Wording> {
+}: Pick<Settings, 'language' | 'clock24'>): Promise<Localization> {
   const i18n = await loadLanguage(language);
   const { t } = i18n;
   const format: Messages['format'] = i18n.getResource(language, 'translation', 'format');
-  const words: Wording = {
+  const words: Localization = {
     t,
     language,
     clock24,

@@ -5,12 +5,12 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import type { ScreenProps } from '@/constants/routes';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { CREDITS } from '@/locales/fixed';
 import { VOICES } from '@/services/audio/voices';
 
 export default function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
-  const { t, leftToRight } = useWording();
+  const { t, leftToRight } = useLocalization();
   return (
     <Screen title={t('about.title')} onBack={navigation.goBack}>
       <Section>

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { CONTENT, SPACE } from '@/constants/layout';
 import type { ScreenProps } from '@/constants/routes';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { useReader } from '@/hooks/useReader';
 
 export default function AdhkarReaderScreen({
@@ -18,7 +18,7 @@ export default function AdhkarReaderScreen({
   route,
 }: ScreenProps<'AdhkarReader'>): ReactNode {
   const { category, fresh = false } = route.params;
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { dhikr, index, total, done, count, tap, turnTo, restart } = useReader(category, fresh);
   return (
     <Screen

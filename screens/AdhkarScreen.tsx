@@ -3,11 +3,11 @@ import { FlatList, StyleSheet } from 'react-native';
 import { CategoryCard } from '@/components/adhkar/CategoryCard';
 import { Screen } from '@/components/ui/Screen';
 import { CONTENT, SPACE } from '@/constants/layout';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { DHIKR_CATEGORIES } from '@/domain/adhkar/dhikr';
 
 export default function AdhkarScreen(): ReactNode {
-  const { t } = useWording();
+  const { t } = useLocalization();
   return (
     <Screen title={t('tabs.adhkar')} scrolls={false}>
       <FlatList

@@ -6,15 +6,15 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import type { ScreenProps } from '@/constants/routes';
-import { useCore } from '@/contexts/CoreContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { useAlertReach } from '@/hooks/useAlertReach';
 import { useAlertStatus } from '@/hooks/useAlertStatus';
 import { obstaclesIn } from '@/services/alerts/health';
 
 export default function AlertHealthScreen({ navigation }: ScreenProps<'AlertHealth'>): ReactNode {
-  const { sync, access } = useCore();
-  const { t } = useWording();
+  const { sync, access } = useServices();
+  const { t } = useLocalization();
   const status = useAlertStatus();
   const reach = useAlertReach();
   const obstacles = status ? obstaclesIn(status) : [];

@@ -7,14 +7,14 @@ import { Button } from '@/components/ui/Button';
 import { COLUMN, SPACE } from '@/constants/layout';
 import { ATHAN } from '@/constants/palette';
 import type { ScreenProps } from '@/constants/routes';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { isTooLate } from '@/domain/alerts/alarm';
 import { useNow } from '@/hooks/useNow';
 import { usePlayback } from '@/hooks/usePlayback';
 
 export default function AthanScreen({ navigation, route }: ScreenProps<'Athan'>): ReactNode {
   const { prayer, at, isTest } = route.params;
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { bottom } = useSafeAreaInsets();
   const { playing, play, stop } = usePlayback();
   const title = t(`prayers.${prayer}`);

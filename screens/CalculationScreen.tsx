@@ -8,7 +8,7 @@ import { StepperRow } from '@/components/ui/StepperRow';
 import { PRAYER_ICONS } from '@/constants/icons';
 import type { ScreenProps } from '@/constants/routes';
 import { usePlace } from '@/contexts/PlaceContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { CUSTOM_ANGLE } from '@/domain/prayer/methods';
 import { useCalculationChoices } from '@/hooks/useCalculationChoices';
 import { useSettings } from '@/hooks/useSettings';
@@ -24,7 +24,7 @@ export default function CalculationScreen({
   route,
 }: ScreenProps<'Calculation'>): ReactNode {
   const { topic } = route.params;
-  const { t, leftToRight } = useWording();
+  const { t, leftToRight } = useLocalization();
   const [settings, change] = useSettings();
   const { choices, nameOf, helpFor } = useCalculationChoices(topic);
   const { method } = usePlace().timetable;

@@ -7,14 +7,14 @@ import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useSetting } from '@/contexts/CoreContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useSetting } from '@/contexts/ServicesContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { hijriOf } from '@/domain/calendar/hijri';
 import { type CivilDate, monthStart } from '@/domain/time/civilDate';
 import { useToday } from '@/hooks/useToday';
 
 export default function CalendarScreen(): ReactNode {
-  const { t, ...words } = useWording();
+  const { t, ...words } = useLocalization();
   const today = useToday();
   const [picked, setPicked] = useState<CivilDate | null>(null);
   const chosen = picked ?? today;

@@ -4,34 +4,33 @@ import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenProps } from '@/constants/routes';
 import { PlaceContext } from '@/contexts/PlaceContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useServices } from '@/contexts/ServicesContext';
 import type { Locality } from '@/domain/places/place';
 import { useLoaded } from '@/hooks/useLoaded';
-import { useSavePlace } from '@/hooks/useSavePlace';
+import { setActivePlace, updatePlace } from '@/services/actions/places';
 import { loadGazetteer } from '@/services/location/gazetteer';
 
 export default function CoordinatesScreen({
   navigation,
   route,
 }: ScreenProps<'Coordinates'>): ReactNode {
-  const { t } = useWording();
+  const { t } = useLocalization();
+  const services = useServices();
   const place = use(PlaceContext)?.place;
+  const editedPlace = route.params?.editing ? place : undefined;
   const cities = useLoaded(loadGazetteer);
-  const savePlace = useSavePlace();
 
   function save(locality: Locality): void {
-    savePlace(locality, 'manual');
+    if (editedPlace) void updatePlace(services.store, editedPlace.id, locality);
+    else void setActivePlace(services, locality, 'manual');
     navigation.popToTop();
   }
 
   return (
     <Screen title={t('coordinates.title')} onBack={navigation.goBack}>
       {cities ? (
-        <CoordinateForm
-          cities={cities}
-          initial={route.params?.editing ? place : undefined}
-          onSave={save}
-        />
+        <CoordinateForm cities={cities} initial={editedPlace} onSave={save} />
       ) : (
         <Loading />
       )}

@@ -11,8 +11,8 @@ import { Section } from '@/components/ui/Section';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/constants/routes';
-import { useCore } from '@/contexts/CoreContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { activePlan, saveTerms } from '@/domain/khatma/khatma';
 import { finishesEarly, KHATMA_UNITS, lastDayOf, TARGET_DAYS } from '@/domain/khatma/plan';
 import { parseWholeNumber } from '@/domain/text/typed';
@@ -20,8 +20,8 @@ import { useKhatma } from '@/hooks/useKhatma';
 import { useToday } from '@/hooks/useToday';
 
 export default function KhatmaFormScreen({ navigation }: ScreenProps<'KhatmaForm'>): ReactNode {
-  const { clock } = useCore();
-  const { t, date, fullDate } = useWording();
+  const { clock } = useServices();
+  const { t, date, fullDate } = useLocalization();
   const [khatma, change] = useKhatma();
   const today = useToday();
   const [plan] = useState(() => khatma && activePlan(khatma));

@@ -6,14 +6,14 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TAB_ICONS } from '@/constants/icons';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { currentPlan, type Khatma, undoToday } from '@/domain/khatma/khatma';
 import { useKhatma } from '@/hooks/useKhatma';
 import { useToday } from '@/hooks/useToday';
 
 export default function KhatmaScreen(): ReactNode {
   const navigation = useNavigation();
-  const { t } = useWording();
+  const { t } = useLocalization();
   const [loaded, change] = useKhatma();
   const today = useToday();
 

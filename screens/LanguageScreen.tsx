@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { LanguageList } from '@/components/settings/LanguageList';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenProps } from '@/constants/routes';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 
 export default function LanguageScreen({ navigation }: ScreenProps<'Language'>): ReactNode {
-  const { t } = useWording();
+  const { t } = useLocalization();
   return (
     <Screen title={t('settings.language')} onBack={navigation.goBack}>
       <LanguageList />

@@ -6,9 +6,9 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/constants/routes';
-import { useCore } from '@/contexts/CoreContext';
+import { useServices } from '@/contexts/ServicesContext';
 import { PlaceContext } from '@/contexts/PlaceContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { useLocate } from '@/hooks/useLocate';
 import { useSettings } from '@/hooks/useSettings';
 import { askForAlerts } from '@/services/alerts/askForAlerts';
@@ -22,8 +22,8 @@ interface Step {
 }
 
 export default function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactNode {
-  const core = useCore();
-  const { t, ...words } = useWording();
+  const core = useServices();
+  const { t, ...words } = useLocalization();
   const [, change] = useSettings();
   const place = use(PlaceContext)?.place;
   const { locate, locating } = useLocate(

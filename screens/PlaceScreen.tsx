@@ -7,24 +7,24 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import type { ScreenProps } from '@/constants/routes';
-import { useCore } from '@/contexts/CoreContext';
+import { useServices } from '@/contexts/ServicesContext';
 import { PlaceContext } from '@/contexts/PlaceContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import type { City } from '@/domain/places/cities';
 import { formatPosition } from '@/domain/places/coordinates';
 import { localityOf } from '@/domain/places/naming';
 import { MAX_FIELD_LENGTH } from '@/domain/text/typed';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useLocate } from '@/hooks/useLocate';
-import { useSavePlace } from '@/hooks/useSavePlace';
+import { setActivePlace } from '@/services/actions/places';
 import { loadGazetteer } from '@/services/location/gazetteer';
 
 export default function PlaceScreen({ navigation, route }: ScreenProps<'Place'>): ReactNode {
-  const { device } = useCore();
-  const { t, ...words } = useWording();
+  const services = useServices();
+  const { device } = services;
+  const { t, ...words } = useLocalization();
   const place = use(PlaceContext)?.place;
   const cities = useLoaded(loadGazetteer);
-  const savePlace = useSavePlace();
   const [query, setQuery] = useState('');
   const [failure, setFailure] = useState(route.params?.failure);
   const { locate, locating } = useLocate((why) => (why ? setFailure(why) : navigation.goBack()));
@@ -35,7 +35,7 @@ export default function PlaceScreen({ navigation, route }: ScreenProps<'Place'>)
     failure === 'denied' ? [{ label: t('common.openSettings'), onPress: device.openSettings }] : [];
 
   function pick(city: City): void {
-    savePlace(localityOf(city, device.locale().zone), 'manual');
+    void setActivePlace(services, localityOf(city, device.locale().zone), 'manual');
     navigation.goBack();
   }
 

@@ -9,31 +9,30 @@ import { StepperRow } from '@/components/ui/StepperRow';
 import { Text } from '@/components/ui/Text';
 import { MODE_ICONS } from '@/constants/icons';
 import type { ScreenProps } from '@/constants/routes';
-import { useCore, useRecord } from '@/contexts/CoreContext';
+import { useServices, useRecord } from '@/contexts/ServicesContext';
 import { usePlace } from '@/contexts/PlaceContext';
-import { useWording } from '@/contexts/WordingContext';
-import {
-  ADJUST_MINUTES,
-  modesFor,
-  type PrayerAlert,
-  PRE_MINUTES,
-} from '@/domain/alerts/preferences';
-import { useBoard } from '@/hooks/useBoard';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { modesFor, type PrayerAlert, PRE_MINUTES } from '@/domain/alerts/preferences';
+import { ADJUST_MINUTES } from '@/domain/prayer/adjustments';
+import { usePrayerSchedule } from '@/hooks/usePrayerSchedule';
+import { updatePrayerAlert } from '@/services/actions/alerts';
+import { setPrayerAdjustment } from '@/services/actions/places';
 
 export default function PrayerAlertScreen({
   navigation,
   route,
 }: ScreenProps<'PrayerAlert'>): ReactNode {
   const { prayer } = route.params;
-  const { store } = useCore();
-  const { t, ...words } = useWording();
-  const { zone } = usePlace().timetable;
-  const time = useBoard().rows[prayer];
+  const { store } = useServices();
+  const { t, ...words } = useLocalization();
+  const { place } = usePlace();
+  const zone = place.timezone;
+  const time = usePrayerSchedule().rows[prayer];
   const alerts = useRecord('prayerAlerts');
-  const { mode, voiceId, preMinutes, adjustMinutes } = alerts[prayer];
+  const { mode, voiceId, preMinutes } = alerts[prayer];
 
   const change = (changes: Partial<PrayerAlert>): void =>
-    void store.set({ prayerAlerts: { ...alerts, [prayer]: { ...alerts[prayer], ...changes } } });
+    void updatePrayerAlert(store, prayer, changes);
   const reminder =
     preMinutes > 0
       ? t('prayerAlert.before', { time: t('units.minutes', { count: preMinutes }) })
@@ -77,10 +76,10 @@ export default function PrayerAlertScreen({
           icon="tune-variant"
           title={t('prayerAlert.adjust')}
           subtitle={t('prayerAlert.calculated', { time: words.time(time.calculatedAt, zone) })}
-          value={adjustMinutes}
+          value={place.adjustments[prayer]}
           range={ADJUST_MINUTES}
           format={words.signed}
-          onChange={(minutes) => change({ adjustMinutes: minutes })}
+          onChange={(minutes) => setPrayerAdjustment(store, place, prayer, minutes)}
         />
       </Section>
       {mode === 'athan' && (

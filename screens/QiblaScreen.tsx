@@ -4,11 +4,11 @@ import { Figures } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { usePlace } from '@/contexts/PlaceContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { qiblaFrom } from '@/domain/qibla/qibla';
 
 export default function QiblaScreen(): ReactNode {
-  const { t, number, leftToRight } = useWording();
+  const { t, number, leftToRight } = useLocalization();
   const { bearing, distanceKm, atKaaba } = qiblaFrom(usePlace().place);
   const figures = [
     { label: t('qibla.bearing'), value: leftToRight(`${Math.round(bearing) % 360}°`) },

@@ -7,13 +7,13 @@ import { HijriOffsetRow } from '@/components/settings/HijriOffsetRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { useSetting } from '@/contexts/CoreContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useSetting } from '@/contexts/ServicesContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { ramadanFrom } from '@/domain/calendar/ramadan';
 import { useToday } from '@/hooks/useToday';
 
 export default function RamadanScreen(): ReactNode {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const today = useToday();
   const ramadan = ramadanFrom(today, useSetting('hijriOffset'));
   return (

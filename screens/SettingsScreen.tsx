@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Segmented } from '@/components/ui/Segmented';
 import { usePlace } from '@/contexts/PlaceContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { THEMES } from '@/domain/settings';
 import { useAlertReach } from '@/hooks/useAlertReach';
 import { useSettings } from '@/hooks/useSettings';
@@ -24,7 +24,7 @@ const THEME_ICONS = {
 
 export default function SettingsScreen(): ReactNode {
   const { navigate } = useNavigation();
-  const { t, ...words } = useWording();
+  const { t, ...words } = useLocalization();
   const { place } = usePlace();
   const [settings, change] = useSettings();
   const reach = useAlertReach();

@@ -4,6 +4,7 @@ import type { AlertScheduler } from './alerts/AlertScheduler';
 import type { SoundPlayer } from './audio/SoundPlayer';
 import type { Clock } from './clock/Clock';
 import type { Device } from './device/Device';
+import type { FilePicker } from './files/FilePicker';
 import type { LocationSource } from './location/LocationSource';
 import type { KeyValueStorage } from './store/KeyValueStorage';
 
@@ -15,6 +16,7 @@ export interface Services {
   location: LocationSource;
   player: SoundPlayer;
   device: Device;
+  filePicker: FilePicker;
   clock: Clock;
   storage: KeyValueStorage;
 }

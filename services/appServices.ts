@@ -1,18 +1,26 @@
 import { preferredLanguage } from '@/domain/language';
 import { memoize } from '@/domain/memoize';
 import { type AlarmSync, createAlarmSync } from './alerts/alarmSync';
+import { appendError, type ErrorLogger } from './errorLog';
 import type { Services } from './Services';
 import { createRecordStore, type RecordStore } from './store/recordStore';
 
-export interface Core extends Services {
+export interface AppServices extends Services {
   store: RecordStore;
   sync: AlarmSync;
+  logError: ErrorLogger;
 }
 
-/** One for each set of services, so that the screens and the background task share one sync. */
-export const coreOf = memoize((services: Services): Core => {
-  const { languageTags, clock24, zone } = services.device.locale();
-  const language = preferredLanguage(languageTags);
-  const store = createRecordStore(services.storage, { language, clock24, zone });
-  return { ...services, store, sync: createAlarmSync(services, store) };
+/** Memoized, so that the screens and the background tasks share one store and one sync. */
+export const getAppServices = memoize((services: Services): AppServices => {
+  const { storage, device, clock } = services;
+  const { languageTags, clock24, zone } = device.locale();
+  const environment = { language: preferredLanguage(languageTags), clock24, zone, now: clock.now };
+  const store = createRecordStore(storage, environment, logError);
+
+  function logError(operation: string, error: unknown): void {
+    void appendError(store, clock.now(), operation, error);
+  }
+
+  return { ...services, store, logError, sync: createAlarmSync(services, store) };
 });

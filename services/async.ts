@@ -1,9 +1,24 @@
-export class TimeoutError extends Error {}
+export class TimeoutError extends Error {
+  constructor(timeoutMs: number) {
+    super(`Timed out after ${timeoutMs} ms`);
+  }
+}
 
-export function within<T>(ms: number, work: Promise<T>): Promise<T> {
+/**
+ * Rejects with TimeoutError unless `call` settles within `timeoutMs`. A native call cannot be
+ * aborted, so `onLateSettle` runs if it settles after the timeout.
+ */
+export function withTimeout<T>(
+  timeoutMs: number,
+  call: Promise<T>,
+  onLateSettle?: () => void,
+): Promise<T> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new TimeoutError()), ms);
-    work.then(resolve, reject).finally(() => clearTimeout(timer));
+    const timer = setTimeout(() => {
+      reject(new TimeoutError(timeoutMs));
+      if (onLateSettle) call.then(onLateSettle, onLateSettle);
+    }, timeoutMs);
+    void call.then(resolve, reject).then(() => clearTimeout(timer));
   });
 }
 
@@ -16,5 +31,17 @@ export function createQueue(): Queue {
     const result = last.then(job);
     last = result.catch(() => undefined);
     return result;
+  };
+}
+
+/** Returns a function that enqueues `job`. Calls made before that run starts share its result. */
+export function createCoalescedJob<T>(enqueue: Queue, job: () => Promise<T>): () => Promise<T> {
+  let queuedRun: Promise<T> | null = null;
+  return () => {
+    queuedRun ??= enqueue(() => {
+      queuedRun = null;
+      return job();
+    });
+    return queuedRun;
   };
 }

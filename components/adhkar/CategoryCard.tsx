@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { CATEGORY_ICONS } from '@/constants/icons';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import type { DhikrCategory } from '@/domain/adhkar/dhikr';
 import { useAdhkar } from '@/hooks/useAdhkar';
 import { Card } from '../ui/Card';
@@ -9,7 +9,7 @@ import { Row } from '../ui/Row';
 
 export function CategoryCard({ category }: { category: DhikrCategory }): ReactNode {
   const navigation = useNavigation();
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { adhkar, remaining } = useAdhkar(category);
   return (
     <Card flush>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function Counter({ done, total, onPress }: Props): ReactNode {
-  const { t, leftToRight } = useWording();
+  const { t, leftToRight } = useLocalization();
   const { primary, onPrimary } = usePalette();
   return (
     <Touchable

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { citationsIn } from '@/domain/adhkar/citations';
 import { type DhikrItem, momentOf } from '@/domain/adhkar/dhikr';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
 export function DhikrCard({ dhikr }: { dhikr: DhikrItem }): ReactNode {
-  const { t, language, leftToRight } = useWording();
+  const { t, language, leftToRight } = useLocalization();
   const { primary } = usePalette();
   const moment = momentOf(dhikr);
   const sources = citationsIn(dhikr.source).map(

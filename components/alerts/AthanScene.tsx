@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/layout';
 import { ATHAN } from '@/constants/palette';
 import { usePlace } from '@/contexts/PlaceContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import type { Prayer } from '@/domain/prayer/prayers';
 import { SKY_FROM } from '@/domain/prayer/skyPhase';
 import type { Instant } from '@/domain/time/instant';
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function AthanScene({ lead, prayer, at }: Props): ReactNode {
-  const { t, direction, ...words } = useWording();
+  const { t, direction, ...words } = useLocalization();
   const { place } = usePlace();
   const { top } = useSafeAreaInsets();
   const unit = useWindowDimensions().height / 100;

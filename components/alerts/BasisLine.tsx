@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { usePlace } from '@/contexts/PlaceContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import type { PrayerTime } from '@/domain/prayer/timetable';
 import { MINUTE } from '@/domain/time/instant';
 import { Text } from '../ui/Text';
 
 /** Says what set a time. */
 export function BasisLine({ time }: { time: PrayerTime }): ReactNode {
-  const { t, signed } = useWording();
+  const { t, signed } = useLocalization();
   const { timetable } = usePlace();
   const method = t(`methods.${timetable.methodId}`);
   const rule = timetable.method.seasonal ? method : t(`calculation.${timetable.highLatRule}`);

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useCore, useRecord } from '@/contexts/CoreContext';
+import { useServices, useRecord } from '@/contexts/ServicesContext';
 import { usePlace } from '@/contexts/PlaceContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { muteEnd } from '@/domain/alerts/mute';
 import { useNow } from '@/hooks/useNow';
 import { Banner } from '../ui/Banner';
 
 export function MuteBanner(): ReactNode {
-  const { store } = useCore();
-  const { t, time } = useWording();
+  const { store } = useServices();
+  const { t, time } = useLocalization();
   const { timetable } = usePlace();
   const mute = useRecord('mute');
   const now = useNow();

@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from 'react';
-import { useCore } from '@/contexts/CoreContext';
+import { useServices } from '@/contexts/ServicesContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { MUTE_SPANS, type MuteSpan } from '@/domain/alerts/mute';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { IconButton } from '../ui/IconButton';
 
 export function MuteButton(): ReactNode {
-  const { store, clock } = useCore();
-  const { t } = useWording();
+  const { store, clock } = useServices();
+  const { t } = useLocalization();
   const { card, border } = usePalette();
   const [asking, setAsking] = useState(false);
 

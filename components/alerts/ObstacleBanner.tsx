@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useCore } from '@/contexts/CoreContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { useAlertStatus } from '@/hooks/useAlertStatus';
 import { askForAlerts } from '@/services/alerts/askForAlerts';
 import type { Obstacle } from '@/services/alerts/health';
@@ -8,8 +8,8 @@ import { Banner, type BannerAction } from '../ui/Banner';
 
 /** One thing that would stop an athan, with the button that fixes it. */
 export function ObstacleBanner({ obstacle }: { obstacle: Obstacle }): ReactNode {
-  const core = useCore();
-  const { t } = useWording();
+  const core = useServices();
+  const { t } = useLocalization();
   const canAsk = useAlertStatus()?.permission?.canAsk;
 
   function remedy(): BannerAction {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { usePlace } from '@/contexts/PlaceContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { dateAt } from '@/domain/time/zone';
 import type { AlertStatus } from '@/services/alerts/alarmSync';
 import { Section } from '../ui/Section';
@@ -13,7 +13,7 @@ export function PendingAlerts({
 }: {
   pending: NonNullable<AlertStatus['pending']>;
 }): ReactNode {
-  const { t, shortDate, time } = useWording();
+  const { t, shortDate, time } = useLocalization();
   const { zone } = usePlace().timetable;
   return (
     <Section title={`${t('health.pending')} (${pending.length})`}>

@@ -1,17 +1,17 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { useCore } from '@/contexts/CoreContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import type { Prayer } from '@/domain/prayer/prayers';
 import { SECOND } from '@/domain/time/instant';
-import { useBoard } from '@/hooks/useBoard';
+import { usePrayerSchedule } from '@/hooks/usePrayerSchedule';
 import { sendTestAthan, TEST_DELAY_SECONDS, type TestOutcome } from '@/services/alerts/testAthan';
 import { Row } from '../ui/Row';
 
 /** Tests the given prayer's voice, or else the next prayer's. */
 export function TestAthanRow({ prayer }: { prayer?: Prayer }): ReactNode {
-  const core = useCore();
-  const { t } = useWording();
-  const { rows, next } = useBoard();
+  const core = useServices();
+  const { t } = useLocalization();
+  const { rows, next } = usePrayerSchedule();
   const [outcome, setOutcome] = useState<TestOutcome | null>(null);
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import type { Prayer } from '@/domain/prayer/prayers';
 import { usePlayback } from '@/hooks/usePlayback';
 import { athanFile, voiceOf, VOICES } from '@/services/audio/voices';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function VoicePicker({ prayer, voiceId, onChange }: Props): ReactNode {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { playing, play, stop } = usePlayback();
   return (
     <Section title={t('prayerAlert.voice')} role="radiogroup">

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/constants/layout';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import type { CalendarDay } from '@/domain/calendar/month';
 import { type CivilDate, partsOf } from '@/domain/time/civilDate';
 import { Icon } from '../ui/Icon';
@@ -23,7 +23,7 @@ export const DayCell = memo(function DayCell({
   onPress,
 }: Props): ReactNode {
   const palette = usePalette();
-  const { t, ...words } = useWording();
+  const { t, ...words } = useLocalization();
   const label = words.list([
     isToday && t('common.today'),
     words.fullDate(date),

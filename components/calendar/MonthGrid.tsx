@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { SPACE } from '@/constants/layout';
-import { useSetting } from '@/contexts/CoreContext';
+import { useSetting } from '@/contexts/ServicesContext';
 import { requiredContext } from '@/contexts/required';
 import { type CalendarDay, calendarMonth } from '@/domain/calendar/month';
 import { type CivilDate, monthStart } from '@/domain/time/civilDate';

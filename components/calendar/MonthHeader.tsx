@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { type CalendarDay, hijriMonthsIn } from '@/domain/calendar/month';
 import { type CivilDate, monthStart } from '@/domain/time/civilDate';
 import { IconButton } from '../ui/IconButton';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function MonthHeader({ month, days, firstWeekday, onTurn }: Props): ReactNode {
-  const { t, weekdaysShort, ...words } = useWording();
+  const { t, weekdaysShort, ...words } = useLocalization();
   const { primary } = usePalette();
   const weekdays = [...weekdaysShort.slice(firstWeekday), ...weekdaysShort.slice(0, firstWeekday)];
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useSetting } from '@/contexts/CoreContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useSetting } from '@/contexts/ServicesContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { calendarMonth } from '@/domain/calendar/month';
 import type { CivilDate } from '@/domain/time/civilDate';
 import { Row } from '../ui/Row';
@@ -14,7 +14,7 @@ export function NotableDates({
   month: CivilDate;
   onChoose(date: CivilDate): void;
 }): ReactNode {
-  const { t, ...words } = useWording();
+  const { t, ...words } = useLocalization();
   const rows = calendarMonth(month, useSetting('hijriOffset')).flatMap(
     ({ date, hijri, occasion }) =>
       hijri && occasion ? (

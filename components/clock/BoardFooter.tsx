@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { BOARD } from '@/constants/palette';
 import { usePlace } from '@/contexts/PlaceContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { isEstimated } from '@/domain/prayer/timetable';
 import { offsetAt } from '@/domain/time/zone';
 import { useAlertReach } from '@/hooks/useAlertReach';
-import type { Board } from '@/hooks/useBoard';
+import type { PrayerSchedule } from '@/hooks/usePrayerSchedule';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { Text } from '../ui/Text';
 
-export function BoardFooter({ board: { now, rows } }: { board: Board }): ReactNode {
-  const { t } = useWording();
+export function BoardFooter({ schedule: { now, rows } }: { schedule: PrayerSchedule }): ReactNode {
+  const { t } = useLocalization();
   const deviceZone = useDeviceLocale('zone');
   const { zone, methodId } = usePlace().timetable;
   const reach = useAlertReach();

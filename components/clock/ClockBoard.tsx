@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { PRAYERS } from '@/domain/prayer/prayers';
-import { useBoard } from '@/hooks/useBoard';
+import { usePrayerSchedule } from '@/hooks/usePrayerSchedule';
 import { Arch } from './Arch';
 import { BoardFooter } from './BoardFooter';
 import { Dates } from './Dates';
@@ -8,15 +8,15 @@ import { PrayerRow } from './PrayerRow';
 import { WallClock } from './WallClock';
 
 export function ClockBoard({ width }: { width: number }): ReactNode {
-  const board = useBoard();
+  const schedule = usePrayerSchedule();
   return (
     <Arch width={width}>
       <WallClock size={Math.round(width * 0.16)} />
-      <Dates board={board} />
+      <Dates schedule={schedule} />
       {PRAYERS.map((prayer) => (
-        <PrayerRow key={prayer} prayer={prayer} board={board} />
+        <PrayerRow key={prayer} prayer={prayer} schedule={schedule} />
       ))}
-      <BoardFooter board={board} />
+      <BoardFooter schedule={schedule} />
     </Arch>
   );
 }

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { BOARD } from '@/constants/palette';
-import { useSetting } from '@/contexts/CoreContext';
+import { useSetting } from '@/contexts/ServicesContext';
 import { usePlace } from '@/contexts/PlaceContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { hijriOf } from '@/domain/calendar/hijri';
-import type { Board } from '@/hooks/useBoard';
+import type { PrayerSchedule } from '@/hooks/usePrayerSchedule';
 import { Text } from '../ui/Text';
 
-export function Dates({ board: { today, now } }: { board: Board }): ReactNode {
-  const words = useWording();
+export function Dates({ schedule: { today, now } }: { schedule: PrayerSchedule }): ReactNode {
+  const words = useLocalization();
   const hijriOffset = useSetting('hijriOffset');
   const { maghrib } = usePlace().timetable.day(today);
   const hijri = hijriOf(today, hijriOffset);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlace } from '@/contexts/PlaceContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { twoDigits } from '@/domain/time/civilDate';
 import { type Instant, MINUTE, SECOND } from '@/domain/time/instant';
 import { wallTimeAt } from '@/domain/time/zone';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function LedTime({ at, size, color, withSeconds }: Props): ReactNode {
-  const words = useWording();
+  const words = useLocalization();
   const time = wallTimeAt(at, usePlace().place.timezone);
   const { digits, period } = words.face(time);
   return (

@@ -4,12 +4,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MODE_ICONS, PRAYER_ICONS } from '@/constants/icons';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { BOARD } from '@/constants/palette';
-import { useRecord } from '@/contexts/CoreContext';
+import { useRecord } from '@/contexts/ServicesContext';
 import { usePlace } from '@/contexts/PlaceContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import type { Prayer } from '@/domain/prayer/prayers';
 import { isEstimated } from '@/domain/prayer/timetable';
-import type { Board } from '@/hooks/useBoard';
+import type { PrayerSchedule } from '@/hooks/usePrayerSchedule';
 import { ARABIC_PRAYER_NAMES } from '@/locales/fixed';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -23,16 +23,22 @@ const TWO_NAMES_WIDTH = 385;
 /** The largest `fontScale` at which a time still fits a row on a 320 pt screen. */
 const MAX_LED_SCALE = 1.8;
 
-export function PrayerRow({ prayer, board }: { prayer: Prayer; board: Board }): ReactNode {
+export function PrayerRow({
+  prayer,
+  schedule,
+}: {
+  prayer: Prayer;
+  schedule: PrayerSchedule;
+}): ReactNode {
   const navigation = useNavigation();
-  const { t, ...words } = useWording();
+  const { t, ...words } = useLocalization();
   const { place } = usePlace();
   const { mode } = useRecord('prayerAlerts')[prayer];
   const { width, fontScale } = useWindowDimensions();
 
   const ledSize = (words.clock24 ? 23 : 19) * Math.min(fontScale, MAX_LED_SCALE);
-  const time = board.rows[prayer];
-  const isNext = time === board.next;
+  const time = schedule.rows[prayer];
+  const isNext = time === schedule.next;
   const color = isNext ? BOARD.next : BOARD.prayer;
   const name = t(`prayers.${prayer}`);
   const sentence = words.list([
@@ -42,7 +48,7 @@ export function PrayerRow({ prayer, board }: { prayer: Prayer; board: Board }): 
       mode: t(`prayerAlert.${mode}`),
     }),
     isEstimated(time) && t('home.estimated'),
-    isNext && t('home.rowNext', { time: words.duration(time.at - board.now) }),
+    isNext && t('home.rowNext', { time: words.duration(time.at - schedule.now) }),
   ]);
 
   return (
@@ -70,7 +76,7 @@ export function PrayerRow({ prayer, board }: { prayer: Prayer; board: Board }): 
           <Icon name={MODE_ICONS[mode]} size={18} color={BOARD.secondary} />
         </View>
       </View>
-      {isNext && <TimeLeft board={board} />}
+      {isNext && <TimeLeft schedule={schedule} />}
     </Touchable>
   );
 }

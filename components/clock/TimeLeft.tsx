@@ -2,14 +2,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { BOARD } from '@/constants/palette';
-import { useWording } from '@/contexts/WordingContext';
-import type { Board } from '@/hooks/useBoard';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import type { PrayerSchedule } from '@/hooks/usePrayerSchedule';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { Countdown } from './Countdown';
 
-export function TimeLeft({ board: { now, today, previous, next } }: { board: Board }): ReactNode {
-  const { t } = useWording();
+export function TimeLeft({
+  schedule: { now, today, previous, next },
+}: {
+  schedule: PrayerSchedule;
+}): ReactNode {
+  const { t } = useLocalization();
   return (
     <View aria-hidden style={styles.line}>
       {next.date > today && (

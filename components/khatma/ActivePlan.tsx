@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useCore } from '@/contexts/CoreContext';
+import { useServices } from '@/contexts/ServicesContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import {
   deletePlan,
   type Khatma,
@@ -30,8 +30,8 @@ interface Props {
 
 export function ActivePlan({ khatma, plan, onChange }: Props): ReactNode {
   const navigation = useNavigation();
-  const { clock } = useCore();
-  const { t, date, leftToRight } = useWording();
+  const { clock } = useServices();
+  const { t, date, leftToRight } = useLocalization();
   const { danger } = usePalette();
   const today = useToday();
   const [deleting, setDeleting] = useState(false);

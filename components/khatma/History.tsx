@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { CONTENT, SPACE } from '@/constants/layout';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { finishedPlans, type Khatma } from '@/domain/khatma/khatma';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
@@ -15,7 +15,7 @@ export function History({
   khatma: Khatma;
   children: ReactElement;
 }): ReactNode {
-  const { t, date } = useWording();
+  const { t, date } = useLocalization();
   const finished = finishedPlans(khatma);
   return (
     <FlatList

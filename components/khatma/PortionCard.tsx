@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import MUSHAF from '@/assets/data/quran.json';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { startOf } from '@/domain/khatma/mushaf';
 import { type KhatmaLog, type KhatmaPlan, nextPortion } from '@/domain/khatma/plan';
 import type { CivilDate } from '@/domain/time/civilDate';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function PortionCard({ plan, today, log, onMark, onUndo }: Props): ReactNode {
-  const { t, language, date } = useWording();
+  const { t, language, date } = useLocalization();
   const { primary } = usePalette();
   const { fromUnit: from, toUnit: to } = log ?? nextPortion(plan, today);
   const waiting = !log && today < plan.startDate;

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CONTENT } from '@/constants/layout';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
 export function CrashNotice({ onRetry }: { onRetry(): void }): ReactNode {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const navigation = useNavigation();
   return (
     <ScrollView contentContainerStyle={[CONTENT, styles.centre]}>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TAB_ICONS } from '@/constants/icons';
 import type { TabName } from '@/constants/routes';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { TabIcon } from './TabIcon';
@@ -26,7 +26,7 @@ export function TabButton({
   onPress,
   onLabelLayout,
 }: Props): ReactNode {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const palette = usePalette();
   const label = t(`tabs.${name}`);
   const color = isFocused ? palette.primary : palette.secondary;

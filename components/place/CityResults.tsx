@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import type { City, Gazetteer } from '@/domain/places/cities';
 import { searchCities } from '@/domain/places/citySearch';
 import { Banner } from '../ui/Banner';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function CityResults({ cities, query, onPick }: Props): ReactNode {
-  const { t, language, list, place } = useWording();
+  const { t, language, list, place } = useLocalization();
   const found = searchCities(cities, query);
   if (found.length === 0) return <Banner icon="map-search-outline" message={t('place.noMatch')} />;
   return (

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import type { Gazetteer } from '@/domain/places/cities';
 import { LIMITS } from '@/domain/places/coordinates';
 import type { Locality } from '@/domain/places/place';
@@ -23,7 +23,7 @@ interface Props {
 const KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
 
 export function CoordinateForm({ cities, initial, onSave }: Props): ReactNode {
-  const { t, signed } = useWording();
+  const { t, signed } = useLocalization();
   const form = useCoordinateForm(cities, initial);
 
   function errorIn(field: CoordinateField): string | undefined {

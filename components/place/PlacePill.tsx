@@ -4,14 +4,14 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { usePlace } from '@/contexts/PlaceContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 export function PlacePill(): ReactNode {
   const navigation = useNavigation();
-  const words = useWording();
+  const words = useLocalization();
   const { card, border, primary } = usePalette();
   const place = words.place(usePlace().place);
   return (

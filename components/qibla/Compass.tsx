@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { useCompass } from '@/hooks/useCompass';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -9,7 +9,7 @@ import { Text } from '../ui/Text';
 import { Dial } from './Dial';
 
 export function Compass({ bearing }: { bearing: number }): ReactNode {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { primary } = usePalette();
   const { compass, allow } = useCompass(bearing);
 

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import type { Facing } from '@/hooks/useCompass';
 import { Directed } from '../ui/Directed';
 import { Icon } from '../ui/Icon';
@@ -20,7 +20,7 @@ const GLIDE = { duration: 250, easing: Easing.out(Easing.quad) };
 const MAX_HEIGHT_RATIO = 0.42;
 
 export function Dial({ bearing, facing }: { bearing: number; facing: Facing }): ReactNode {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { primary, secondary } = usePalette();
   const maxWidth = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const rotation = useSharedValue(-facing.heading);

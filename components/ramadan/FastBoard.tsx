@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { BOARD } from '@/constants/palette';
-import { useSetting } from '@/contexts/CoreContext';
+import { useSetting } from '@/contexts/ServicesContext';
 import { usePlace } from '@/contexts/PlaceContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { nextFastTime } from '@/domain/calendar/fast';
 import type { Ramadan } from '@/domain/calendar/ramadan';
 import { daysBetween } from '@/domain/time/civilDate';
-import { useBoard } from '@/hooks/useBoard';
+import { usePrayerSchedule } from '@/hooks/usePrayerSchedule';
 import { Countdown } from '../clock/Countdown';
 import { Led } from '../clock/Led';
 import { LedTime } from '../clock/LedTime';
@@ -22,10 +22,10 @@ const MEALS = [
 ] as const;
 
 export function FastBoard({ ramadan }: { ramadan: Ramadan }): ReactNode {
-  const { t, fullDate, duration, list } = useWording();
+  const { t, fullDate, duration, list } = useLocalization();
   const { board } = usePalette();
   const { timetable } = usePlace();
-  const { now, today } = useBoard();
+  const { now, today } = usePrayerSchedule();
   const next = nextFastTime(timetable, now, useSetting('hijriOffset'));
   const daysAway = daysBetween(today, ramadan.start);
   const date = next?.date ?? today;

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { useCore, useRecord } from '@/contexts/CoreContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useServices, useRecord } from '@/contexts/ServicesContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { type RamadanAlarm, SUHOOR_MINUTES } from '@/domain/alerts/preferences';
+import { updateRamadanAlarm } from '@/services/actions/alerts';
 import { Section } from '../ui/Section';
 import { StepperRow } from '../ui/StepperRow';
 import { SwitchRow } from '../ui/SwitchRow';
 
 export function RamadanAlarms(): ReactNode {
-  const { t } = useWording();
-  const { store } = useCore();
+  const { t } = useLocalization();
+  const { store } = useServices();
   const alarm = useRecord('ramadanAlarm');
-  const change = (changes: Partial<RamadanAlarm>): void =>
-    void store.set({ ramadanAlarm: { ...alarm, ...changes } });
+  const change = (changes: Partial<RamadanAlarm>): void => void updateRamadanAlarm(store, changes);
   return (
     <Section title={t('ramadan.alarms')} note={t('ramadan.alarmsHelp')}>
       <SwitchRow

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { usePlace } from '@/contexts/PlaceContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import type { Ramadan } from '@/domain/calendar/ramadan';
 import { type CivilDate, daysFrom } from '@/domain/time/civilDate';
 import { Section } from '../ui/Section';
@@ -36,7 +36,7 @@ export const RamadanTimetable = memo(function RamadanTimetable({
   days,
   today,
 }: Ramadan & { today: CivilDate }): ReactNode {
-  const { t, shortDate, prayerTime, list } = useWording();
+  const { t, shortDate, prayerTime, list } = useLocalization();
   const { tint } = usePalette();
   const { timetable } = usePlace();
   const heads = [t('ramadan.dayColumn'), t('ramadan.suhoor'), t('ramadan.iftar')];

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { CalculationTopic } from '@/constants/routes';
-import { useSetting } from '@/contexts/CoreContext';
+import { useSetting } from '@/contexts/ServicesContext';
 import { usePlace } from '@/contexts/PlaceContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { useCalculationChoices } from '@/hooks/useCalculationChoices';
 import { Row } from '../ui/Row';
 
@@ -15,7 +15,7 @@ const ICONS = {
 
 export function CalculationRow({ topic }: { topic: CalculationTopic }): ReactNode {
   const navigation = useNavigation();
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { nameOf } = useCalculationChoices(topic);
   const { method, methodId } = usePlace().timetable;
   const choice = useSetting(topic);

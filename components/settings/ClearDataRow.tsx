@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { useCore } from '@/contexts/CoreContext';
+import { useServices } from '@/contexts/ServicesContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { Confirm } from '../ui/Confirm';
 import { Row } from '../ui/Row';
 
 export function ClearDataRow(): ReactNode {
-  const { sync } = useCore();
-  const { t } = useWording();
+  const { sync } = useServices();
+  const { t } = useLocalization();
   const { danger } = usePalette();
   const [stage, setStage] = useState<'idle' | 'asking' | 'failed'>('idle');
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { HIJRI_OFFSET, hijriOf } from '@/domain/calendar/hijri';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { StepperRow } from '../ui/StepperRow';
 
 export function HijriOffsetRow(): ReactNode {
-  const { t, hijri, signed } = useWording();
+  const { t, hijri, signed } = useLocalization();
   const [settings, change] = useSettings();
   const today = hijriOf(useToday(), settings.hijriOffset);
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { CATEGORY_ICONS } from '@/constants/icons';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import type { RemindedCategory } from '@/domain/alerts/reasons';
 import { addMinutes, wallTimeOf } from '@/domain/time/timeOfDay';
 import { useSettings } from '@/hooks/useSettings';
@@ -13,7 +13,7 @@ const FIRST_TIME = { morning: '07:00', evening: '17:00' } as const;
 const MOVE = { min: -5, max: 5, step: 5 } as const;
 
 export function ReminderRows({ category }: { category: RemindedCategory }): ReactNode {
-  const { t, wallTime } = useWording();
+  const { t, wallTime } = useLocalization();
   const [settings, change] = useSettings();
   const setting = `${category}Reminder` as const;
   const time = settings[setting];

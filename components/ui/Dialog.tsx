@@ -4,7 +4,7 @@ import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Directed } from './Directed';
@@ -24,7 +24,7 @@ export function Dialog({
   children,
 }: PropsWithChildren<DialogProps>): ReactNode {
   const { scrim, sheet } = usePalette();
-  const { t, direction } = useWording();
+  const { t, direction } = useLocalization();
   const { top } = useSafeAreaInsets();
   return (
     <Modal

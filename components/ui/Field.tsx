@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { TYPE } from '@/constants/type';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { Directed } from './Directed';
 import { Text } from './Text';
 
@@ -14,7 +14,7 @@ interface Props extends TextInputProps {
 
 export function Field({ label, error, ...props }: Props): ReactNode {
   const palette = usePalette();
-  const { direction } = useWording();
+  const { direction } = useLocalization();
   return (
     <View style={styles.field}>
       <Text kind="secondary" style={styles.label}>

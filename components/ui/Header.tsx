@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, ROOMY_HEIGHT, SPACE } from '@/constants/layout';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { Sky } from '../scene/Sky';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -14,7 +14,7 @@ export interface HeaderProps {
 }
 
 export function Header({ title, onBack, aside }: HeaderProps): ReactNode {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { top } = useSafeAreaInsets();
   const compact = useWindowDimensions().height < ROOMY_HEIGHT;
   const height = compact ? 64 : 104;

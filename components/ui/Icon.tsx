@@ -1,7 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 
 const CHEVRONS = {
   ltr: { back: 'chevron-left', onward: 'chevron-right' },
@@ -18,7 +18,7 @@ interface Props {
 
 export function Icon({ name, size = 22, color }: Props): ReactNode {
   const palette = usePalette();
-  const { direction } = useWording();
+  const { direction } = useLocalization();
   const glyph = name === 'back' || name === 'onward' ? CHEVRONS[direction][name] : name;
   return (
     <MaterialCommunityIcons aria-hidden name={glyph} size={size} color={color ?? palette.text} />

@@ -1,11 +1,11 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { Confirm } from './Confirm';
 
 /** Asks before an edited form is left. A form that has saved leaves by `popToTop`, unasked. */
 export function LeaveGuard({ edited }: { edited: boolean }): ReactNode {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(edited, ({ data: { action } }) =>

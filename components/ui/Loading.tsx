@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 
 export function Loading(): ReactNode {
   return (
-    <ActivityIndicator aria-label={useWording().t('common.loading')} color={usePalette().primary} />
+    <ActivityIndicator
+      aria-label={useLocalization().t('common.loading')}
+      color={usePalette().primary}
+    />
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/layout';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { Text } from './Text';
 
 export function SectionTitle({ title }: { title: string }): ReactNode {
-  const { language, direction } = useWording();
+  const { language, direction } = useLocalization();
   return (
     // Letter spacing would break the joins of Arabic script.
     <Text

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { clamp, type Range } from '@/domain/range';
 import { RepeatButton } from './RepeatButton';
 import { Row, type RowLabel } from './Row';
@@ -26,7 +26,7 @@ export function StepperRow({
   onChange,
   ...label
 }: Props): ReactNode {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const spoken = { name: name ?? label.title };
   const move = (steps: number): void => onChange(clamp(value + steps * (range.step ?? 1), range));
   return (

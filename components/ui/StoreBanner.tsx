@@ -1,16 +1,16 @@
 import { type ReactNode, useSyncExternalStore } from 'react';
-import { useCore } from '@/contexts/CoreContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { Banner } from './Banner';
 
 export function StoreBanner(): ReactNode {
-  const { store } = useCore();
-  const { t } = useWording();
-  const trouble = useSyncExternalStore(store.subscribe, store.trouble);
-  if (!trouble) return null;
-  const remedy =
-    trouble === 'damaged'
+  const { store } = useServices();
+  const { t } = useLocalization();
+  const error = useSyncExternalStore(store.subscribe, store.getStorageError);
+  if (!error) return null;
+  const action =
+    error === 'damaged'
       ? { label: t('store.useDefaults'), onPress: store.replaceDamaged }
       : { label: t('common.retry'), onPress: store.retry };
-  return <Banner message={t(`store.${trouble}`)} actions={[remedy]} />;
+  return <Banner message={t(`store.${error}`)} actions={[action]} />;
 }

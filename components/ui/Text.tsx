@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, Platform, type TextProps } from 'react-native';
 import { TYPE } from '@/constants/type';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useWording } from '@/contexts/WordingContext';
+import { useLocalization } from '@/contexts/LocalizationContext';
 
 interface Props extends TextProps {
   kind?: keyof typeof TYPE;
@@ -16,7 +16,7 @@ const START = { ltr: 'left', rtl: Platform.OS === 'web' ? 'right' : 'left' } as 
 /** Aligns by the app's language. Left alone, text aligns by its own script. */
 export function Text({ kind = 'body', color, centred, style, ...props }: Props): ReactNode {
   const palette = usePalette();
-  const { direction } = useWording();
+  const { direction } = useLocalization();
   const quiet = kind === 'secondary' || kind === 'caption';
   return (
     <NativeText

@@ -1,4 +1,4 @@
-import type { Locality } from '../places/place';
+import type { Place } from '../places/place';
 import { createTimetable } from '../prayer/timetable';
 import { addDays, daysFrom } from '../time/civilDate';
 import { DAY, type Instant, MINUTE } from '../time/instant';
@@ -8,7 +8,7 @@ import { type Mute, muteEnd } from './mute';
 import { type Reason, reasonsOn, type Wishes } from './reasons';
 
 export interface AlertRecords extends Wishes {
-  place: Locality;
+  place: Place;
   mute: Mute | null;
 }
 
@@ -79,8 +79,8 @@ function fit(alarms: Alarm[], slots: number): Alarm[] {
 
 /** The coming week's alarms in order of time, ending with a notice to open the app. */
 export function planAlarms(records: AlertRecords, now: Instant, slots = PLAN_SLOTS): Alarm[] {
-  const { place, settings, prayerAlerts, mute } = records;
-  const timetable = createTimetable(place, settings, prayerAlerts);
+  const { place, settings, mute } = records;
+  const timetable = createTimetable(place, settings);
   const horizon = now + PLAN_DAYS * DAY;
   const quiet = mute && { from: mute.from, until: muteEnd(mute, timetable) };
   const isMuted = (at: Instant): boolean => quiet !== null && at >= quiet.from && at < quiet.until;

@@ -4,7 +4,6 @@ const ALERT_MODES = ['silent', 'notify', 'athan'] as const;
 export type AlertMode = (typeof ALERT_MODES)[number];
 
 export const PRE_MINUTES = { min: 0, max: 60 } as const;
-export const ADJUST_MINUTES = { min: -30, max: 30 } as const;
 export const SUHOOR_MINUTES = { min: 0, max: 120, step: 5 } as const;
 
 export interface PrayerAlert {
@@ -12,7 +11,6 @@ export interface PrayerAlert {
   /** An id that names no bundled voice means the first voice. */
   voiceId: string;
   preMinutes: number;
-  adjustMinutes: number;
 }
 
 export type PrayerAlerts = Record<Prayer, PrayerAlert>;
@@ -20,6 +18,8 @@ export type PrayerAlerts = Record<Prayer, PrayerAlert>;
 export interface RamadanAlarm {
   suhoorEnabled: boolean;
   suhoorMinutesBefore: number;
+  /** Whether the Suhoor alarm repeats until the user responds. */
+  suhoorWakeMe: boolean;
   iftarEnabled: boolean;
 }
 
@@ -32,11 +32,11 @@ export const DEFAULT_PRAYER_ALERTS: PrayerAlerts = byPrayer((prayer) => ({
   mode: prayer === 'sunrise' ? 'silent' : 'athan',
   voiceId: '',
   preMinutes: 0,
-  adjustMinutes: 0,
 }));
 
 export const DEFAULT_RAMADAN_ALARM: RamadanAlarm = {
   suhoorEnabled: false,
   suhoorMinutesBefore: 30,
+  suhoorWakeMe: true,
   iftarEnabled: false,
 };

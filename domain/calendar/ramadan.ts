@@ -25,3 +25,7 @@ export function ramadanFrom(date: CivilDate, offset: number): Ramadan | null {
   const start = addDays(midMonth, 1 - then.day);
   return { year: then.year, start, days: isRamadan(addDays(start, 29), offset) ? 30 : 29 };
 }
+
+export function isUmmAlQuraRamadan(date: CivilDate): boolean {
+  return isRamadan(date, 0);
+}

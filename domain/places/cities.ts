@@ -63,6 +63,8 @@ export function cityAt(cities: Gazetteer, rank: number): City {
     timezone: zone,
     country,
     region,
+    regionCode: null,
+    elevation: 0,
     population: Number(thousands) * 1000,
     isDistrict: district !== undefined,
   };

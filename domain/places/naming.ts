@@ -75,8 +75,17 @@ function nauticalZone(lng: number): Zone {
 
 /** `phoneZone` stands in where the phone does not know the city's zone. */
 export function localityOf(city: City, phoneZone: Zone): Locality {
-  const { name, localNames, lat, lng, country } = city;
-  return { name, localNames, lat, lng, country, timezone: usableZone(city.timezone) ?? phoneZone };
+  const { name, localNames, lat, lng, country, regionCode, elevation } = city;
+  return {
+    name,
+    localNames,
+    lat,
+    lng,
+    country,
+    regionCode,
+    elevation,
+    timezone: usableZone(city.timezone) ?? phoneZone,
+  };
 }
 
 /**
@@ -86,7 +95,16 @@ export function localityOf(city: City, phoneZone: Zone): Locality {
 export function describePosition(cities: Gazetteer, { lat, lng }: Position, hint?: Zone): Locality {
   const around = findNearestCities(cities, { lat, lng });
   const fallbackZone = hint ?? nauticalZone(lng);
-  const nowhere = { lat, lng, name: '', localNames: {}, timezone: fallbackZone, country: null };
+  const nowhere = {
+    lat,
+    lng,
+    name: '',
+    localNames: {},
+    timezone: fallbackZone,
+    country: null,
+    regionCode: null,
+    elevation: 0,
+  };
   const closest = around[0];
   if (!closest) return nowhere;
 
@@ -101,5 +119,5 @@ export function describePosition(cities: Gazetteer, { lat, lng }: Position, hint
   if (nearest.km > REACH_KM.zone) return { ...nowhere, country, timezone: hint ?? timezone };
   if (nearest.km > REACH_KM.name) return { ...nowhere, country, timezone };
   const { name, localNames } = residentsCity(nearest, around);
-  return { lat, lng, name, localNames, timezone, country };
+  return { ...nowhere, name, localNames, timezone, country };
 }

@@ -1,5 +1,11 @@
+import type { Instant } from '../time/instant';
 import { distanceKm } from './geometry';
 import type { Position } from './place';
+
+/** A position at which the user declined to change the Place. */
+export interface DeclinedSpot extends Position {
+  declinedAt: Instant;
+}
 
 const TRAVEL_KM = 25;
 const MAX_DECLINED_SPOTS = 20;
@@ -13,6 +19,12 @@ export function hasTravelled(
 }
 
 /** Kept to about a kilometre, which is all that the check needs. */
-export function withDeclined(declined: readonly Position[], { lat, lng }: Position): Position[] {
-  return [...declined, { lat: +lat.toFixed(2), lng: +lng.toFixed(2) }].slice(-MAX_DECLINED_SPOTS);
+export function withDeclined(
+  declined: readonly DeclinedSpot[],
+  { lat, lng }: Position,
+  declinedAt: Instant,
+): DeclinedSpot[] {
+  return [...declined, { lat: +lat.toFixed(2), lng: +lng.toFixed(2), declinedAt }].slice(
+    -MAX_DECLINED_SPOTS,
+  );
 }

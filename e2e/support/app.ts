@@ -18,7 +18,11 @@ export async function launchOnboardedApp(page: Page, { records = {}, ...query } 
       sessionStorage.setItem('seeded', 'true');
       for (const [key, value] of entries) localStorage.setItem(key, value);
     },
-    buildStorageEntries({ place: NEW_YORK, ...records }),
+    buildStorageEntries({
+      dismissedOffers: ['mosque'],
+      ...records,
+      place: { deviceZone: NEW_YORK.timezone, ...(records.place ?? NEW_YORK) },
+    }),
   );
   await launchApp(page, query);
   await getPrayerRow(page, 'fajr').waitFor();

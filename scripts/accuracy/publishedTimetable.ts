@@ -2,10 +2,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import * as v from 'valibot';
 import { isKnownZone } from '@/domain/time/zone';
-import { civilDate, numberIn, timeOfDay } from '@/services/store/lenient';
+import { civilDateSchema, createNumberSchema, timeOfDaySchema } from '@/services/store/schemas';
 
 /** Null marks a time that the authority does not publish. */
-const optionalTime = v.nullable(timeOfDay);
+const optionalTime = v.nullable(timeOfDaySchema);
 
 const PublishedTimetableSchema = v.pipe(
   v.string(),
@@ -13,12 +13,12 @@ const PublishedTimetableSchema = v.pipe(
   v.object({
     authority: v.string(),
     city: v.string(),
-    lat: numberIn({ min: -90, max: 90 }),
-    lng: numberIn({ min: -180, max: 180 }),
+    lat: createNumberSchema({ min: -90, max: 90 }),
+    lng: createNumberSchema({ min: -180, max: 180 }),
     timezone: v.pipe(v.string(), v.check(isKnownZone)),
     /** Each row is a date followed by the local times in `PRAYERS` order. */
     days: v.pipe(
-      v.array(v.pipe(v.tupleWithRest([civilDate], optionalTime), v.length(7))),
+      v.array(v.pipe(v.tupleWithRest([civilDateSchema], optionalTime), v.length(7))),
       v.nonEmpty(),
     ),
   }),

@@ -1,7 +1,7 @@
 import type { ScheduledAlarm } from '@/domain/alerts/alarm';
 import { type AlertRecords, PLAN_SLOTS, planAlarms } from '@/domain/alerts/plan';
-import { loadWording } from '@/locales/wording';
-import { createQueue, within } from '../async';
+import { loadLocalization } from '@/locales/localization';
+import { createQueue, withTimeout } from '../async';
 import { createListeners, type Unsubscribe } from '../listeners';
 import type { Services } from '../Services';
 import type { RecordStore } from '../store/recordStore';
@@ -33,7 +33,7 @@ export interface AlarmSync {
 }
 
 function orNull<T>(call: Promise<T>): Promise<T | null> {
-  return within(CALL_TIMEOUT, call).catch(() => null);
+  return withTimeout(CALL_TIMEOUT, call).catch(() => null);
 }
 
 /** Returns `pending` followed by a record for each of `alerts` whose id it lacks. */
@@ -59,7 +59,7 @@ export function createAlarmSync(
   let waiting: Promise<AlertStatus> | null = null;
 
   async function scheduleAlarms(records: AlertRecords): Promise<Omit<AlertStatus, 'permission'>> {
-    const words = await loadWording(records.settings);
+    const words = await loadLocalization(records.settings);
     const before = (await orNull(scheduler.listPending())) ?? store.get('scheduledAlarms');
     const now = clock.now();
     const slots = PLAN_SLOTS - before.filter((alarm) => isOverdue(alarm, now)).length;
@@ -109,7 +109,7 @@ export function createAlarmSync(
     subscribe: listeners.add,
     clearAll: () =>
       inTurn(async () => {
-        await within(CALL_TIMEOUT, scheduler.cancelAll());
+        await withTimeout(CALL_TIMEOUT, scheduler.cancelAll());
         await store.clear();
       }),
   };

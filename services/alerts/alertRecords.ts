@@ -1,20 +1,27 @@
 import type { AlertRecords } from '@/domain/alerts/plan';
-import { activePlace } from '@/domain/places/place';
+import { getActivePlace } from '@/domain/places/place';
 import type { RecordName } from '../store/records';
+import { CALENDAR_DEFINITIONS } from '../store/records/calendar';
 import type { RecordStore } from '../store/recordStore';
 
-/** Defaults in place of these would move or cancel the user's alarms. A lost mute only sounds them. */
-const VITAL: readonly RecordName[] = ['settings', 'places', 'prayerAlerts', 'ramadanAlarm'];
+/** Their defaults would move every athan, or sound the ones that the user has silenced. */
+const REQUIRED_RECORD_NAMES: readonly RecordName[] = ['settings', 'places', 'prayerAlerts'];
 
-export const ALERT_RECORD_NAMES: readonly RecordName[] = [...VITAL, 'mute'];
+export const ALERT_RECORD_NAMES: readonly RecordName[] = [
+  ...REQUIRED_RECORD_NAMES,
+  ...(Object.keys(CALENDAR_DEFINITIONS) as RecordName[]),
+  'mute',
+];
 
 export function canPlanFrom(store: RecordStore): boolean {
-  return VITAL.every((name) => store.readState(name) === 'read');
+  return REQUIRED_RECORD_NAMES.every((name) =>
+    ['intact', 'repaired'].includes(store.getReadState(name)),
+  );
 }
 
 /** Null until there is a Place. */
 export function alertRecordsIn(store: RecordStore): AlertRecords | null {
-  const place = activePlace(store.get('places'));
+  const place = getActivePlace(store.get('places'));
   if (!place) return null;
   return {
     place,

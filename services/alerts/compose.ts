@@ -2,12 +2,12 @@ import type { Destination } from '@/domain/alerts/alarm';
 import { type Alarm, type AlertRecords, wakesForSuhoor } from '@/domain/alerts/plan';
 import type { Reason } from '@/domain/alerts/reasons';
 import { MINUTE } from '@/domain/time/instant';
-import type { Wording } from '@/locales/wording';
+import type { Localization } from '@/locales/localization';
 import { athanFile, SUHOOR_CHIME } from '../audio/voices';
 import type { Alert, AlertSound } from './AlertScheduler';
 import { channelIdOf } from './channels';
 
-function titleOf(reason: Reason, { t }: Wording): string {
+function titleOf(reason: Reason, { t }: Localization): string {
   if (reason.kind === 'renew') return t('alerts.renewTitle');
   if (reason.kind === 'dhikr') return t(`adhkar.reminder.${reason.category}`);
   if (reason.kind === 'test') return t('health.test');
@@ -22,7 +22,7 @@ function titleOf(reason: Reason, { t }: Wording): string {
   return reason.time.prayer === 'sunrise' ? prayer : t('alerts.prayer', { prayer });
 }
 
-function bodyOf(reason: Reason, { place }: AlertRecords, words: Wording): string {
+function bodyOf(reason: Reason, { place }: AlertRecords, words: Localization): string {
   if (reason.kind === 'renew') return words.t('alerts.renewBody');
   const when =
     reason.kind === 'dhikr'
@@ -48,7 +48,7 @@ function soundOf({ sound, reasons: [lead] }: Alarm, { prayerAlerts }: AlertRecor
   return { type: sound === 'none' ? 'none' : 'tone' };
 }
 
-export function composeAlert(alarm: Alarm, records: AlertRecords, words: Wording): Alert {
+export function composeAlert(alarm: Alarm, records: AlertRecords, words: Localization): Alert {
   const { id, fireAt, reasons } = alarm;
   const sound = soundOf(alarm, records);
   return {

@@ -1,6 +1,6 @@
 import type { Routes } from '@/constants/routes';
 import { isTooLate } from '@/domain/alerts/alarm';
-import type { Core } from '../core';
+import type { AppServices } from '../appServices';
 import type { Unsubscribe } from '../listeners';
 import type { AlertDelivery } from './AlertInbox';
 
@@ -11,7 +11,7 @@ export interface Opening {
 
 /** Turns arrivals and taps into screens to open: each tap once, and no sound for an old athan. */
 export function followDeliveries(
-  { inbox, store, clock }: Core,
+  { inbox, store, clock }: AppServices,
   open: (opening: Opening) => void,
 ): Unsubscribe {
   return inbox.subscribe(async ({ how, alert }) => {

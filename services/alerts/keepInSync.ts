@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '@/domain/time/instant';
-import type { Core } from '../core';
+import type { AppServices } from '../appServices';
 import type { Unsubscribe } from '../listeners';
 import { ALERT_RECORD_NAMES } from './alertRecords';
 
@@ -7,7 +7,7 @@ import { ALERT_RECORD_NAMES } from './alertRecords';
 export const SETTLE_MS = 200;
 
 /** Syncs now, and again whenever the plan may have changed while the app runs. */
-export function keepInSync({ store, sync, device, clock }: Core): Unsubscribe {
+export function keepInSync({ store, sync, device, clock }: AppServices): Unsubscribe {
   let settling: ReturnType<typeof setTimeout> | undefined;
   let last = { at: 0, zone: '' };
 

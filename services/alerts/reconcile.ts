@@ -1,7 +1,7 @@
 import { isTooLate, type ScheduledAlarm } from '@/domain/alerts/alarm';
 import { PLAN_SLOTS } from '@/domain/alerts/plan';
 import { type Instant, SECOND } from '@/domain/time/instant';
-import { within } from '../async';
+import { withTimeout } from '../async';
 import type { Clock } from '../clock/Clock';
 import type { Alert, AlertScheduler } from './AlertScheduler';
 
@@ -50,7 +50,7 @@ export async function reconcileAlarms(
   }
 
   async function cancelAlarm(id: string): Promise<void> {
-    await within(CALL_TIMEOUT, scheduler.cancel(id));
+    await withTimeout(CALL_TIMEOUT, scheduler.cancel(id));
     queuedIds.delete(id);
   }
 
@@ -67,7 +67,7 @@ export async function reconcileAlarms(
   async function scheduleAlert(alert: Alert): Promise<void> {
     if (alert.fireAt - clock.now() >= MIN_LEAD) {
       await reserveSlot(alert.id);
-      if ((await within(CALL_TIMEOUT, scheduler.schedule(alert))) !== 'denied') return;
+      if ((await withTimeout(CALL_TIMEOUT, scheduler.schedule(alert))) !== 'denied') return;
     }
     // `alert` was not queued, so a pending alarm with its id and another fireAt must not fire.
     const hasMoved = pending.some(({ id, fireAt }) => id === alert.id && fireAt !== alert.fireAt);

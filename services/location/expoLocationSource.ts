@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import type { LocationFailure, Position } from '@/domain/places/place';
 import { MINUTE, SECOND } from '@/domain/time/instant';
-import { TimeoutError, within } from '../async';
+import { TimeoutError, withTimeout } from '../async';
 import { watchCompass } from './expoCompass';
 import type { LocationSource } from './LocationSource';
 
@@ -16,7 +16,7 @@ async function findPosition(mayShowUserSettingsDialog: boolean): Promise<Positio
     accuracy: Location.Accuracy.Balanced,
     mayShowUserSettingsDialog,
   });
-  const { coords } = await within(FIX_TIMEOUT, fix).catch(async (error: unknown) => {
+  const { coords } = await withTimeout(FIX_TIMEOUT, fix).catch(async (error: unknown) => {
     const lastKnown = await Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE });
     if (!lastKnown) throw error;
     return lastKnown;

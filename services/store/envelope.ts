@@ -1,31 +1,29 @@
 import * as v from 'valibot';
-import type { RecordName } from './records';
 
-/** The stored format is described in docs/architecture.md. */
-const VERSION = 1;
-
+/** The stored format is described in docs/storage.md. */
 export const KEY_PREFIX = 'mizwala.';
 
-const Envelope = v.pipe(
+export interface Envelope {
+  version: number;
+  data: unknown;
+}
+
+const envelopeSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.object({ version: v.literal(VERSION), data: v.unknown() }),
+  v.object({ version: v.pipe(v.number(), v.integer(), v.minValue(1)), data: v.unknown() }),
 );
 
-export function keyOf(name: RecordName): string {
-  return KEY_PREFIX + name;
+export function getRecordKey(recordName: string): string {
+  return KEY_PREFIX + recordName;
 }
 
-/** Where text that could not be understood is kept once a new record takes its place. */
-export function damagedKeyOf(name: RecordName): string {
-  return `${keyOf(name)}.damaged`;
+/** The key that holds a copy of a damaged record's text. */
+export function getBackupKey(recordName: string): string {
+  return `${getRecordKey(recordName)}.damaged`;
 }
 
-export function seal(data: unknown): string {
-  return JSON.stringify({ version: VERSION, data });
-}
-
-export function unseal(text: string): { data: unknown } | null {
-  const result = v.safeParse(Envelope, text);
+export function parseEnvelope(text: string | null): Envelope | null {
+  const result = v.safeParse(envelopeSchema, text);
   return result.success ? result.output : null;
 }

@@ -1,136 +1,212 @@
-import * as v from 'valibot';
-import { createQueue } from '../async';
+import { createCoalescedJob, createQueue } from '../async';
 import { createListeners, type Unsubscribe } from '../listeners';
-import { damagedKeyOf, KEY_PREFIX, keyOf, seal, unseal } from './envelope';
+import { CLEAR_MARKER_KEY, clearStorage, isClearInterrupted } from './clearStorage';
+import { getBackupKey, getRecordKey } from './envelope';
 import type { KeyValueStorage } from './KeyValueStorage';
-import { type PhoneDefaults, type RecordName, type Records, recordSchemas } from './records';
+import { mergeChanges } from './mergeChanges';
+import {
+  createSnapshot,
+  type Integrity,
+  readRecord,
+  serializeRecord,
+  type Snapshot,
+} from './readRecord';
+import type { StoreEnvironment } from './recordDefinition';
+import { RECORD_DEFINITIONS, RECORD_NAMES, type RecordName, type Records } from './records';
+import { createTimedStorage } from './timedStorage';
 
-/** `failed` means that the read itself failed; `damaged`, that its text made no sense. */
-export type ReadState = 'unread' | 'read' | 'failed' | 'damaged';
-export type StoreTrouble = 'failed' | 'damaged' | 'unsaved';
+/** `failed` means that the storage call was rejected or timed out. */
+export type ReadState = 'unread' | 'failed' | Integrity;
+export type StorageError = 'failed' | 'damaged' | 'unsaved';
 
 export interface RecordStore {
   /** Reads the records that are unread, or whose read failed. Never rejects. */
   load(names: readonly RecordName[]): Promise<void>;
-  readState(name: RecordName): ReadState;
-  /** The default, until the record is read. */
+  getReadState(name: RecordName): ReadState;
+  isLoaded(name: RecordName): boolean;
+  /** Returns the default until the record is loaded. */
   get<Name extends RecordName>(name: Name): Records[Name];
-  /** Takes effect at once, and is saved in one write. Never rejects: see `trouble`. */
+  /** Takes effect at once, and is saved in one write. Never rejects: see `getStorageError`. */
   set(changes: Partial<Records>): Promise<void>;
-  subscribe(listener: (changed: readonly RecordName[]) => void): Unsubscribe;
-  trouble(): StoreTrouble | null;
-  /** Tries failed reads and writes again. */
+  subscribe(listener: (changedNames: readonly RecordName[]) => void): Unsubscribe;
+  getStorageError(): StorageError | null;
+  /** Repeats failed reads and writes. */
   retry(): Promise<void>;
-  /** Sets damaged records aside and goes on with defaults. */
+  /** Overwrites invalid stored data with the values in use. The backups remain. */
   replaceDamaged(): Promise<void>;
+  /** Resets every record at once and deletes every key. Never rejects: see `getStorageError`. */
   clear(): Promise<void>;
 }
 
-export function createRecordStore(storage: KeyValueStorage, phone: PhoneDefaults): RecordStore {
-  const schemas = recordSchemas(phone);
-  const allNames = Object.keys(schemas) as RecordName[];
+export function createRecordStore(
+  untimedStorage: KeyValueStorage,
+  environment: StoreEnvironment,
+  onError: (operation: string, error: unknown) => void,
+): RecordStore {
+  const storage = createTimedStorage(untimedStorage, undoLateWrite);
   const listeners = createListeners<readonly RecordName[]>();
-  const inTurn = createQueue();
+  const enqueueRead = createQueue();
+  const flush = createCoalescedJob(createQueue(), writeChanges);
 
-  let values: Partial<Records> = {};
-  const states = new Map<RecordName, ReadState>();
-  const damagedTexts = new Map<RecordName, string>();
-  const unsaved = new Set<RecordName>();
-  let writeFailed = false;
+  const values = new Map<RecordName, unknown>();
+  const snapshots = new Map<RecordName, Snapshot>();
+  const failedNames = new Set<RecordName>();
+  const dirtyNames = new Set<RecordName>();
+  const unsavedBackups = new Map<string, string>();
+  let isClearMarkerChecked = false;
+  let isClearPending = false;
+  let hasWriteFailed = false;
 
-  const readState = (name: RecordName): ReadState => states.get(name) ?? 'unread';
-  const isUnknown = (name: RecordName): boolean => ['unread', 'failed'].includes(readState(name));
-  const namesIn = (state: ReadState): RecordName[] =>
-    allNames.filter((name) => readState(name) === state);
+  const isLoaded = (name: RecordName): boolean => snapshots.has(name);
 
-  function adopt<Name extends RecordName>(name: Name, data: unknown): Records[Name] {
-    return (values[name] = v.parse(schemas[name], data) as Records[Name]);
+  function listInvalidNames(): RecordName[] {
+    return [...snapshots.keys()].filter((name) => snapshots.get(name)?.integrity !== 'intact');
   }
 
   function get<Name extends RecordName>(name: Name): Records[Name] {
-    return name in values ? (values[name] as Records[Name]) : adopt(name, undefined);
+    if (!values.has(name)) values.set(name, RECORD_DEFINITIONS[name].getDefault(environment));
+    return values.get(name) as Records[Name];
   }
 
-  async function read(name: RecordName): Promise<void> {
+  async function loadRecord(name: RecordName): Promise<void> {
+    const { text, wasMigrated, ...snapshot } = await readRecord(name, storage.getItem, environment);
+    // `clear` ran during the read.
+    if (isLoaded(name)) return;
+    snapshots.set(name, snapshot);
+    failedNames.delete(name);
+    if (text === null) return;
+
+    // The stored record takes precedence over a change that was made to the default before it loaded.
+    dirtyNames.delete(name);
+    values.delete(name);
+    if (snapshot.integrity !== 'damaged') values.set(name, snapshot.parsed);
+    if (snapshot.integrity !== 'intact') unsavedBackups.set(getBackupKey(name), text);
+    if (wasMigrated) dirtyNames.add(name);
+  }
+
+  function reportReadFailure(names: readonly RecordName[], error: unknown): void {
+    names.filter((name) => !isLoaded(name)).forEach((name) => failedNames.add(name));
+    onError('storage.read', error);
+  }
+
+  async function loadRecords(names: readonly RecordName[]): Promise<void> {
     try {
-      const text = await storage.getItem(keyOf(name));
-      const envelope = text === null ? { data: undefined } : unseal(text);
-      if (!envelope && text !== null) damagedTexts.set(name, text);
-      // What is stored outranks a change that was made to the defaults in its absence.
-      if (text !== null) unsaved.delete(name);
-      if (!unsaved.has(name)) adopt(name, envelope?.data);
-      states.set(name, envelope ? 'read' : 'damaged');
-    } catch {
-      states.set(name, 'failed');
+      if (!isClearMarkerChecked && (await isClearInterrupted(storage))) return await clear();
+    } catch (error) {
+      return reportReadFailure(names, error);
     }
+    isClearMarkerChecked = true;
+    await Promise.all(
+      names.map((name) => loadRecord(name).catch((error) => reportReadFailure([name], error))),
+    );
   }
 
-  function load(names: readonly RecordName[]): Promise<void> {
-    return inTurn(async () => {
-      const wanted = names.filter(isUnknown);
-      await Promise.all(wanted.map(read));
-      if (wanted.length > 0) listeners.notify(wanted.filter((name) => !isUnknown(name)));
+  async function load(names: readonly RecordName[]): Promise<void> {
+    if (names.every(isLoaded)) return;
+    await enqueueRead(async () => {
+      const unloadedNames = names.filter((name) => !isLoaded(name));
+      await loadRecords(unloadedNames);
+      listeners.notify(unloadedNames.filter(isLoaded));
     });
+    void flush();
   }
 
-  function pairsFor(name: RecordName): [string, string][] {
-    const damaged = damagedTexts.get(name);
-    const record: [string, string] = [keyOf(name), seal(get(name))];
-    return damaged === undefined ? [record] : [[damagedKeyOf(name), damaged], record];
+  /** Merges the value in use into the record's snapshot, and returns the key and text to write. */
+  function commitRecord(name: RecordName): [string, string] {
+    const previous = snapshots.get(name);
+    const parsed = get(name);
+    const stored = mergeChanges(previous?.stored, previous?.parsed, parsed);
+    const wasIntact = previous?.integrity === 'intact';
+    snapshots.set(
+      name,
+      wasIntact ? { ...previous, stored, parsed } : createSnapshot(stored, parsed),
+    );
+    return [getRecordKey(name), serializeRecord(name, stored)];
   }
 
-  function save(): Promise<void> {
-    return inTurn(async () => {
-      // A record that could not be read may be whole, so nothing is written over it.
-      const names = [...unsaved].filter((name) => !isUnknown(name));
-      if (names.length === 0) return;
-      names.forEach((name) => unsaved.delete(name));
-      try {
-        await storage.multiSet(names.flatMap(pairsFor));
-        names.forEach((name) => states.set(name, 'read'));
-        names.forEach((name) => damagedTexts.delete(name));
-        writeFailed = false;
-      } catch {
-        names.forEach((name) => unsaved.add(name));
-        writeFailed = true;
+  async function writeDirtyRecords(): Promise<void> {
+    // A record that could not be read may be valid, so it is never overwritten.
+    const names = [...dirtyNames].filter(isLoaded);
+    const backups = [...unsavedBackups];
+    if (names.length + backups.length === 0) return;
+    names.forEach((name) => dirtyNames.delete(name));
+    try {
+      await storage.multiSet([...backups, ...names.map(commitRecord)]);
+    } catch (error) {
+      names.forEach((name) => dirtyNames.add(name));
+      throw error;
+    }
+    backups.forEach(([key]) => unsavedBackups.delete(key));
+  }
+
+  async function writeChanges(): Promise<void> {
+    const previousError = getStorageError();
+    try {
+      if (isClearPending) {
+        await clearStorage(storage);
+        isClearPending = false;
       }
-      listeners.notify([]);
-    });
+      await writeDirtyRecords();
+      hasWriteFailed = false;
+    } catch (error) {
+      // `onError` saves a log entry, so reporting every consecutive failure would never end.
+      if (!hasWriteFailed) onError('storage.write', error);
+      hasWriteFailed = true;
+    }
+    if (getStorageError() !== previousError) listeners.notify([]);
+  }
+
+  /** A write that settles after its timeout may have replaced newer data under `keys`. */
+  function undoLateWrite(keys: readonly string[]): void {
+    const isMarkerWritten = keys.includes(CLEAR_MARKER_KEY);
+    if (isMarkerWritten) isClearPending = true;
+    for (const name of RECORD_NAMES) {
+      if (isMarkerWritten || keys.includes(getRecordKey(name))) dirtyNames.add(name);
+    }
+    void flush();
   }
 
   function set(changes: Partial<Records>): Promise<void> {
     const names = Object.keys(changes) as RecordName[];
-    Object.assign(values, changes);
-    names.forEach((name) => unsaved.add(name));
+    for (const name of names) {
+      values.set(name, changes[name]);
+      dirtyNames.add(name);
+    }
     listeners.notify(names);
-    return save();
+    return flush();
+  }
+
+  function clear(): Promise<void> {
+    isClearPending = true;
+    [values, failedNames, dirtyNames, unsavedBackups].forEach((collection) => collection.clear());
+    RECORD_NAMES.forEach((name) => snapshots.set(name, { integrity: 'intact' }));
+    listeners.notify(RECORD_NAMES);
+    return flush();
+  }
+
+  function getStorageError(): StorageError | null {
+    if (hasWriteFailed) return 'unsaved';
+    if (failedNames.size > 0) return 'failed';
+    return listInvalidNames().length > 0 ? 'damaged' : null;
   }
 
   return {
     load,
-    readState,
+    getReadState: (name) =>
+      snapshots.get(name)?.integrity ?? (failedNames.has(name) ? 'failed' : 'unread'),
+    isLoaded,
     get,
     set,
     subscribe: listeners.add,
-    trouble() {
-      const unreadable = (['failed', 'damaged'] as const).find(
-        (state) => namesIn(state).length > 0,
-      );
-      return writeFailed ? 'unsaved' : (unreadable ?? null);
+    getStorageError,
+    retry: () => load([...failedNames]).then(flush),
+    replaceDamaged() {
+      for (const name of listInvalidNames()) {
+        snapshots.set(name, { integrity: 'intact' });
+        void set({ [name]: get(name) });
+      }
+      return flush();
     },
-    retry: () => load(namesIn('failed')).then(save),
-    replaceDamaged: () =>
-      set(Object.fromEntries(namesIn('damaged').map((name) => [name, get(name)]))),
-    clear: () =>
-      inTurn(async () => {
-        const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-        await storage.multiRemove(keys);
-        values = {};
-        allNames.forEach((name) => states.set(name, 'read'));
-        damagedTexts.clear();
-        unsaved.clear();
-        writeFailed = false;
-        listeners.notify(allNames);
-      }),
+    clear,
   };
 }

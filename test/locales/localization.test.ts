@@ -1,4 +1,4 @@
-import { loadWording } from '@/locales/wording';
+import { loadLocalization } from '@/locales/localization';
 import { LONDON } from '@/test/support/localities';
 
 // test/support/hermesIntl.ts removes Intl.PluralRules before this file loads.
@@ -10,7 +10,7 @@ test.each([
   [11, '11 يومًا'],
   [100, '100 يوم'],
 ])('Arabic pluralizes %d days as %s without native PluralRules', async (count, expected) => {
-  const { t } = await loadWording({ language: 'ar', clock24: true });
+  const { t } = await loadLocalization({ language: 'ar', clock24: true });
   expect(t('units.days', { count })).toBe(expected);
 });
 
@@ -19,8 +19,8 @@ test.each([
   ['en', false, '5:05 PM'],
   ['ar', false, '5:05 م'],
 ])('%s with clock24=%s formats the time as %s', async (language, clock24, expected) => {
-  const wording = await loadWording({ language, clock24 });
-  expect(wording.time(Date.parse('2027-01-07T14:05Z'), 'Asia/Riyadh')).toBe(expected);
+  const localization = await loadLocalization({ language, clock24 });
+  expect(localization.time(Date.parse('2027-01-07T14:05Z'), 'Asia/Riyadh')).toBe(expected);
 });
 
 test.each([
@@ -28,16 +28,16 @@ test.each([
   ['tr', '7 Ocak 2027 Perşembe'],
   ['id', 'Kamis, 7 Januari 2027'],
 ])('%s formats the full date as %s', async (language, expected) => {
-  const wording = await loadWording({ language, clock24: true });
-  expect(wording.fullDate('2027-01-07')).toBe(expected);
+  const localization = await loadLocalization({ language, clock24: true });
+  expect(localization.fullDate('2027-01-07')).toBe(expected);
 });
 
 test('a locality without a name is shown as coordinates', async () => {
-  const wording = await loadWording({ language: 'en', clock24: true });
-  expect(wording.place({ ...LONDON, name: '' })).toBe('51.51, -0.13');
+  const localization = await loadLocalization({ language: 'en', clock24: true });
+  expect(localization.place({ ...LONDON, name: '' })).toBe('51.51, -0.13');
 });
 
 test('interpolated values are not HTML-escaped', async () => {
-  const { t } = await loadWording({ language: 'en', clock24: true });
+  const { t } = await loadLocalization({ language: 'en', clock24: true });
   expect(t('home.changePlace', { place: "N'Djamena" })).toBe("N'Djamena. Change location");
 });

@@ -17,7 +17,7 @@ test.each([
   ['services/example.ts', 'void Location.reverseGeocodeAsync();', 'no-restricted-syntax'],
   ['services/example.ts', 'console.log(position);', 'no-console'],
   ['services/example.ts', "import '@/dev/controls';", 'import/no-restricted-paths'],
-  ['domain/example.ts', "import '@/services/core';", 'import/no-restricted-paths'],
+  ['domain/example.ts', "import '@/services/appServices';", 'import/no-restricted-paths'],
 ])('in %s, `%s` violates %s', (filePath, source, ruleId) => {
   expect(listViolatedRules(filePath, source)).toContain(ruleId);
 });

@@ -1,7 +1,7 @@
 import type { Locality } from '@/domain/places/place';
 
 function createLocality(name, lat, lng, timezone, country): Locality {
-  return { name, localNames: {}, lat, lng, timezone, country };
+  return { name, localNames: {}, lat, lng, timezone, country, regionCode: null, elevation: 0 };
 }
 
 export const APIA = createLocality('Apia', -13.83, -171.76, 'Pacific/Apia', 'WS');

@@ -1,9 +1,11 @@
 import type { AlertRecords } from '@/domain/alerts/plan';
 import { DEFAULT_PRAYER_ALERTS, DEFAULT_RAMADAN_ALARM } from '@/domain/alerts/preferences';
-import { settleIn } from '@/domain/places/place';
+import { createPlace } from '@/domain/places/place';
+import { NO_ADJUSTMENTS } from '@/domain/prayer/adjustments';
 import { byPrayer } from '@/domain/prayer/prayers';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { keyOf, seal } from '@/services/store/envelope';
+import { getRecordKey } from '@/services/store/envelope';
+import { serializeRecord } from '@/services/store/readRecord';
 import { LONDON } from './localities';
 
 /** Overrides that enable every alert type: 16 alarms per day in Ramadan, before merging. */
@@ -16,10 +18,20 @@ export const ALL_ALERTS_ENABLED = {
   ramadanAlarm: { suhoorEnabled: true, iftarEnabled: true },
 };
 
+/** Builds an active Place from `locality`, which may override any field of a Place. */
+export function buildPlace(locality = LONDON, adjustments = {}) {
+  const origin = { source: 'manual', updatedAt: 0, deviceZone: locality.timezone };
+  return {
+    ...createPlace(1, locality, origin),
+    adjustments: { ...NO_ADJUSTMENTS, ...adjustments },
+    ...locality,
+  };
+}
+
 /** Builds the default records of an onboarded user in London, merged with `overrides`. */
 export function buildAlertRecords(overrides = {}): AlertRecords {
   return {
-    place: overrides.place ?? LONDON,
+    place: buildPlace(overrides.place, overrides.adjustments),
     settings: { ...DEFAULT_SETTINGS, onboarded: true, ...overrides.settings },
     prayerAlerts: byPrayer((prayer) => ({
       ...DEFAULT_PRAYER_ALERTS[prayer],
@@ -32,7 +44,10 @@ export function buildAlertRecords(overrides = {}): AlertRecords {
 
 /** Serializes `buildAlertRecords(overrides)` and any other records in `overrides` to key-value pairs. */
 export function buildStorageEntries(overrides = {}): [string, string][] {
-  const { place, ...otherRecords } = { ...overrides, ...buildAlertRecords(overrides) };
-  const records = { ...otherRecords, places: settleIn(place, 'manual', 0) };
-  return Object.entries(records).map(([name, data]) => [keyOf(name), seal(data)]);
+  const { place, adjustments, ...otherRecords } = { ...overrides, ...buildAlertRecords(overrides) };
+  const records = { places: [place], ...otherRecords };
+  return Object.entries(records).map(([name, data]) => [
+    getRecordKey(name),
+    serializeRecord(name, data),
+  ]);
 }

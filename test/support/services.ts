@@ -1,4 +1,4 @@
-import { coreOf } from '@/services/core';
+import { getAppServices } from '@/services/appServices';
 import { createListeners } from '@/services/listeners';
 import { MemoryAlerts } from './memoryAlerts';
 import { createMemoryStorage } from './memoryStorage';
@@ -58,6 +58,7 @@ export function createFakeServices({ now = '2027-01-07T10:00Z', ...records } = {
     clock: createFakeClock(Date.parse(now)),
     device: createFakeDevice(),
     storage: createMemoryStorage(buildStorageEntries(records)),
+    filePicker: { pickFile: jest.fn(async () => 'cancelled') },
     player: { play: jest.fn((playback) => jest.fn(playback.onEnd)) },
     location: {
       locate: jest.fn(async () => 'denied'),
@@ -69,7 +70,7 @@ export function createFakeServices({ now = '2027-01-07T10:00Z', ...records } = {
 }
 
 export function createTestCore(options = {}) {
-  return coreOf(createFakeServices(options));
+  return getAppServices(createFakeServices(options));
 }
 
 export async function createSyncedCore(options = {}) {
@@ -80,7 +81,7 @@ export async function createSyncedCore(options = {}) {
 
 /** Simulates a new process: a new store and sync over the same storage and notification queue. */
 export function restartCore(core) {
-  return coreOf({ ...core });
+  return getAppServices({ ...core });
 }
 
 export function updateSettings({ store }, changes) {

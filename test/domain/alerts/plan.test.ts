@@ -55,7 +55,7 @@ describe('per-prayer settings', () => {
   });
 
   test('an adjustment keeps the alarm ids', () => {
-    const adjusted = createPlan(JANUARY, { prayerAlerts: { isha: { adjustMinutes: 5 } } });
+    const adjusted = createPlan(JANUARY, { adjustments: { isha: 5 } });
     expect(listReasonIds(adjusted, '')).toEqual(listReasonIds(createPlan(JANUARY), ''));
   });
 });

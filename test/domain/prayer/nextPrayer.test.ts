@@ -28,11 +28,7 @@ test('the previous day’s Maghrib is next when it falls after midnight', () => 
 });
 
 test('prayers reordered by adjustments are returned in time order', () => {
-  const timetable = buildTimetable(
-    TROMSO,
-    {},
-    { dhuhr: { adjustMinutes: 30 }, asr: { adjustMinutes: -30 } },
-  );
+  const timetable = buildTimetable(TROMSO, {}, { dhuhr: 30, asr: -30 });
   const { previous, next } = intervalAt(timetable, Date.parse('2027-01-19T12:10+01:00'));
   expect([previous.prayer, next.prayer]).toEqual(['asr', 'dhuhr']);
 });

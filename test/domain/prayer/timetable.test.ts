@@ -123,7 +123,7 @@ describe('user settings', () => {
   const defaultDay = buildTimetable(PARIS).day('2027-01-07');
 
   test('an adjustment moves only its own prayer', () => {
-    const day = buildTimetable(PARIS, {}, { isha: { adjustMinutes: 5 } }).day('2027-01-07');
+    const day = buildTimetable(PARIS, {}, { isha: 5 }).day('2027-01-07');
     const isha = { ...defaultDay.isha, at: defaultDay.isha.at + 5 * MINUTE };
     expect(day).toEqual({ ...defaultDay, isha });
   });

@@ -1,4 +1,5 @@
 import { DAY, MINUTE, SECOND } from '@/domain/time/instant';
+import { setPrayerAdjustment } from '@/services/actions/places';
 import { CALL_TIMEOUT } from '@/services/alerts/reconcile';
 import { ALL_ALERTS_ENABLED } from '@/test/support/records';
 import {
@@ -44,7 +45,7 @@ describe('around prayer time', () => {
   test('an alarm moved to under two seconds away does not fire at its old time', async () => {
     const core = await createSyncedCore();
     core.clock.advanceTo(DHUHR.fireAt - 30 * MINUTE - SECOND);
-    await updatePrayerAlert(core, 'dhuhr', { adjustMinutes: -30 });
+    await setPrayerAdjustment(core.store, core.store.get('places')[0], 'dhuhr', -30);
     await core.sync.run();
     expect(core.alerts.queue.has(DHUHR.id)).toBe(false);
   });

@@ -18,8 +18,8 @@ function listEventsOfDay(records, timetable, utcMidnight) {
   const day = timetable.day(new Date(utcMidnight).toISOString().slice(0, 10));
   const events = [];
   for (const [prayer, name] of Object.entries(PRAYER_NAMES)) {
-    const { mode, adjustMinutes } = records.prayerAlerts[prayer];
-    const fireAt = day[prayer].at + adjustMinutes * MINUTE;
+    const { mode } = records.prayerAlerts[prayer];
+    const fireAt = day[prayer].at + records.place.adjustments[prayer] * MINUTE;
     if (mode !== 'silent') events.push([fireAt, `It is time for ${name}`]);
     if (mode === 'athan') events.push([fireAt, ATHAN_SOUND]);
   }
@@ -28,7 +28,7 @@ function listEventsOfDay(records, timetable, utcMidnight) {
   const isRamadan =
     hijriMonthFormat.format(utcMidnight + records.settings.hijriOffset * DAY) === '9';
   if (suhoorEnabled && isRamadan) {
-    const offsetMinutes = records.prayerAlerts.fajr.adjustMinutes - suhoorMinutesBefore;
+    const offsetMinutes = records.place.adjustments.fajr - suhoorMinutesBefore;
     events.push([day.fajr.at + offsetMinutes * MINUTE, 'Suhoor']);
   }
   return events;
@@ -36,7 +36,7 @@ function listEventsOfDay(records, timetable, utcMidnight) {
 
 /** Lists the prayer, athan and Suhoor events due after `startTime` and up to `endTime`. */
 export function listExpectedEvents(records, startTime, endTime) {
-  const timetable = createTimetable(records.place, records.settings);
+  const timetable = createTimetable({ ...records.place, adjustments: undefined }, records.settings);
   const events = new Set();
   const firstMidnight = (Math.floor(startTime / DAY) - 2) * DAY;
   for (let midnight = firstMidnight; midnight <= endTime + 2 * DAY; midnight += DAY) {

@@ -23,7 +23,10 @@ export async function simulateYear(homePlace, seed) {
     const step = steps.pop();
     records = buildAlertRecords({
       ...(step.records ?? records),
-      place: step.place ?? records.place,
+      place: {
+        ...(step.place ?? records.place),
+        adjustments: step.records?.adjustments ?? records.place.adjustments,
+      },
     });
     await storage.multiSet(buildStorageEntries(records));
     clock.jumpTo(clock.now() + (step.clockShiftMinutes ?? 0) * MINUTE);

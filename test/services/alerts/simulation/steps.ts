@@ -21,10 +21,10 @@ const anyRecords = fc.record({
       fc.record({
         mode: fc.constantFrom(...modesFor(prayer), 'notify'),
         preMinutes: fc.nat(60),
-        adjustMinutes: fc.integer({ min: -30, max: 30 }),
       }),
     ),
   ),
+  adjustments: fc.record(byPrayer(() => fc.integer({ min: -30, max: 30 }))),
   ramadanAlarm: fc.record({
     suhoorEnabled: fc.constantFrom(true, true, false),
     suhoorMinutesBefore: fc.constantFrom(0, 30, 120),

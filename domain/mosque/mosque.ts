@@ -1,0 +1,4 @@
+/** The mosque whose times a Place follows. */
+export interface Mosque {
+  name: string;
+}

@@ -1,0 +1,56 @@
+import { isUmmAlQuraRamadan } from '../calendar/ramadan';
+import { memoize } from '../memoize';
+import type { Locality } from '../places/place';
+import { type CivilDate, utcDateOf, utcMidnight } from '../time/civilDate';
+import { DAY, type Instant } from '../time/instant';
+import { offsetAt } from '../time/zone';
+import { asrSchoolIn, type CalculationSettings, methodIn } from './conventions';
+import { calculateMethodDay, type MethodDay } from './methodDay';
+import { type MethodId, methodOf } from './methods';
+import { inOrder } from './ordering';
+import { calculateSunDay, type Convention } from './sun';
+
+/** The fields of a Locality that prayer times depend on. */
+export type Site = Omit<Locality, 'name' | 'localNames'>;
+
+/** A method's times at one site, before the user's corrections. */
+export interface Calculator extends Convention {
+  methodId: MethodId;
+  calculateDay(date: CivilDate): MethodDay;
+}
+
+export function createCalculator(site: Site, settings: CalculationSettings): Calculator {
+  const methodId = methodIn(site.country, settings.method);
+  const convention: Convention = {
+    method: methodOf(methodId, settings),
+    asrSchool: asrSchoolIn(site.country, settings.asrSchool),
+    highLatRule: settings.highLatRule,
+  };
+  // adhan treats 180° W as 180° E.
+  const position = { lat: site.lat, lng: site.lng === -180 ? 180 : site.lng };
+
+  // Days are keyed by their UTC midnight, so that a neighbour is one addition away.
+  const getSunDay = memoize((midnight: Instant) => {
+    // Samoa and Kiribati keep the date of the other side of the date line.
+    const offset = offsetAt(midnight + DAY / 2, site.timezone);
+    const daysAhead = Math.round(offset / DAY - position.lng / 360);
+    return calculateSunDay(utcDateOf(midnight - daysAhead * DAY), position, convention);
+  });
+  const getMethodDay = memoize((midnight: Instant) =>
+    // The publisher's Ramadan is Umm al-Qura's, whatever the user's Hijri offset.
+    calculateMethodDay(getSunDay(midnight), getSunDay(midnight + DAY), convention.method, () =>
+      isUmmAlQuraRamadan(utcDateOf(midnight)),
+    ),
+  );
+
+  function calculateDay(date: CivilDate): MethodDay {
+    const midnight = utcMidnight(date);
+    return inOrder(
+      getMethodDay(midnight - DAY),
+      getMethodDay(midnight),
+      getMethodDay(midnight + DAY),
+    );
+  }
+
+  return { ...convention, methodId, calculateDay };
+}

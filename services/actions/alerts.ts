@@ -1,0 +1,29 @@
+import type { MuteSpan } from '@/domain/alerts/mute';
+import type { PrayerAlert, RamadanAlarm } from '@/domain/alerts/preferences';
+import type { Prayer } from '@/domain/prayer/prayers';
+import type { Instant } from '@/domain/time/instant';
+import type { RecordStore } from '../store/recordStore';
+
+export function updatePrayerAlert(
+  store: RecordStore,
+  prayer: Prayer,
+  changes: Partial<PrayerAlert>,
+): Promise<void> {
+  const alerts = store.get('prayerAlerts');
+  return store.set({ prayerAlerts: { ...alerts, [prayer]: { ...alerts[prayer], ...changes } } });
+}
+
+export function updateRamadanAlarm(
+  store: RecordStore,
+  changes: Partial<RamadanAlarm>,
+): Promise<void> {
+  return store.set({ ramadanAlarm: { ...store.get('ramadanAlarm'), ...changes } });
+}
+
+export function startMute(store: RecordStore, span: MuteSpan, now: Instant): Promise<void> {
+  return store.set({ mute: { from: now, span } });
+}
+
+export function endMute(store: RecordStore): Promise<void> {
+  return store.set({ mute: null });
+}

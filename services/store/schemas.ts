@@ -1,0 +1,53 @@
+import * as v from 'valibot';
+import type { Range } from '@/domain/range';
+import type { CivilDate } from '@/domain/time/civilDate';
+import type { Instant } from '@/domain/time/instant';
+import type { TimeOfDay } from '@/domain/time/timeOfDay';
+import { isJsonObject } from './json';
+
+/** Must not transform valid input: the store reports any difference from the input as damage. */
+export type Schema<T> = v.GenericSchema<unknown, T>;
+
+export function createNumberSchema({ min, max }: Range): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+}
+
+/** One predicate in place of a pipeline, because it runs twice for each of thousands of Khatma logs. */
+export function createIntegerSchema({ min, max }: Range): Schema<number> {
+  return v.custom<number>(
+    (value) => typeof value === 'number' && Number.isInteger(value) && value >= min && value <= max,
+  );
+}
+
+export const civilDateSchema: Schema<CivilDate> = v.pipe(v.string(), v.isoDate());
+export const timeOfDaySchema: Schema<TimeOfDay> = v.pipe(v.string(), v.isoTime());
+export const instantSchema: Schema<Instant> = createNumberSchema({ min: 0, max: Date.UTC(2200) });
+
+/**
+ * An invalid or missing field takes its value from `fallbacks`. Input that has none of the fields
+ * is invalid.
+ */
+export function createObjectSchema<T extends object>(
+  fallbacks: T,
+  schemas: { [Key in keyof T]: Schema<NoInfer<T[Key]>> },
+): Schema<T> {
+  const keys = Object.keys(schemas) as (keyof T & string)[];
+  const entries = keys.map((key) => [
+    key,
+    v.fallback(schemas[key] as Schema<unknown>, () => fallbacks[key]),
+  ]);
+  const hasKnownField = (input: unknown): boolean =>
+    isJsonObject(input) && keys.some((key) => key in input);
+  return v.pipe(
+    v.custom<object>(hasKnownField),
+    v.object(Object.fromEntries(entries)),
+  ) as Schema<unknown> as Schema<T>;
+}
+
+/** An invalid item is omitted from the output. Input that is not an array is invalid. */
+export function createListSchema<T>(itemSchema: Schema<T>): Schema<T[]> {
+  return v.pipe(
+    v.array(v.fallback(v.nullable(itemSchema), null)),
+    v.transform((items) => items.filter((item) => item !== null)),
+  );
+}
