@@ -4,7 +4,7 @@ import type { Locality } from './place';
 export interface Area {
   country: string;
   region: string;
-  /** A postal abbreviation such as TX, where the region has one. */
+  /** The GeoNames admin1 code. */
   code?: string;
   zone: string;
 }
@@ -18,7 +18,7 @@ export interface Gazetteer {
   zones: string[];
   /** `country|region|code|zone index` */
   areas: string[];
-  /** `name|area index|thousands of people`, then `|d` for a district of a larger city. */
+  /** `name|area index|thousands of people|elevation`, then `|d` for a district of a larger city. */
   rows: string[];
   /** In thousandths of a degree. */
   lats: number[];
@@ -52,8 +52,8 @@ export function areaOf(cities: Gazetteer, rank: number): Area {
 }
 
 export function cityAt(cities: Gazetteer, rank: number): City {
-  const [name = '', , thousands, district] = fieldsOf(cities.rows[rank]);
-  const { country, region, zone } = areaOf(cities, rank);
+  const [name = '', , thousands, elevation, district] = fieldsOf(cities.rows[rank]);
+  const { country, region, code, zone } = areaOf(cities, rank);
   return {
     rank,
     name,
@@ -63,8 +63,8 @@ export function cityAt(cities: Gazetteer, rank: number): City {
     timezone: zone,
     country,
     region,
-    regionCode: null,
-    elevation: 0,
+    regionCode: code || null,
+    elevation: Number(elevation),
     population: Number(thousands) * 1000,
     isDistrict: district !== undefined,
   };

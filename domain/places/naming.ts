@@ -115,9 +115,9 @@ export function describePosition(cities: Gazetteer, { lat, lng }: Position, hint
       return closeBy && hinted.includes(city.timezone);
     }) ?? closest;
 
-  const { timezone, country } = localityOf(nearest.city, fallbackZone);
+  const { timezone, country, regionCode, elevation } = localityOf(nearest.city, fallbackZone);
   if (nearest.km > REACH_KM.zone) return { ...nowhere, country, timezone: hint ?? timezone };
-  if (nearest.km > REACH_KM.name) return { ...nowhere, country, timezone };
+  if (nearest.km > REACH_KM.name) return { ...nowhere, country, regionCode, timezone };
   const { name, localNames } = residentsCity(nearest, around);
-  return { ...nowhere, name, localNames, timezone, country };
+  return { ...nowhere, name, localNames, timezone, country, regionCode, elevation };
 }

@@ -36,3 +36,15 @@ export function namesOfZone(zone: string): string[] {
 export function usableZone(zone: string): Zone | undefined {
   return [...namesOfZone(zone), SAME_TIME[zone] ?? zone].find(isKnownZone);
 }
+
+/** Returns `New York` for America/New_York, and `UTC+3` for Etc/GMT-3, whose sign is inverted. */
+export function formatZoneName(zone: string): string {
+  const fixedOffset = /^(?:Etc\/)?(?:GMT|UTC)([+-]\d+)?$/.exec(zone);
+  if (fixedOffset) {
+    const hoursBehindUtc = Number(fixedOffset[1] ?? 0);
+    if (hoursBehindUtc === 0) return 'UTC';
+    return `UTC${hoursBehindUtc > 0 ? '−' : '+'}${Math.abs(hoursBehindUtc)}`;
+  }
+  const [currentName = zone] = namesOfZone(zone);
+  return currentName.replace(/.*\//, '').replaceAll('_', ' ');
+}

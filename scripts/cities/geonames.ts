@@ -9,6 +9,7 @@ export interface GeoName {
   country: string;
   region: string;
   regionCode: string;
+  elevation: number;
   zone: string;
   population: number;
   isDistrict: boolean;
@@ -44,7 +45,8 @@ export function readGeoNames(): GeoName[] {
         ...CENTRES[column(0)],
         country: column(8),
         region: regionNames.get(`${column(8)}.${column(10)}`) ?? '',
-        regionCode: /^[A-Z]{2}$/.test(column(10)) ? column(10) : '',
+        regionCode: column(10),
+        elevation: Math.max(0, Number(column(16))),
         zone: column(17),
         population: Number(column(14)),
         isDistrict: column(7) === 'PPLX',

@@ -71,7 +71,7 @@ const gazetteer: Gazetteer = {
   zones: [...zones.keys()],
   areas: [...areas.keys()],
   rows: places.map((place) => {
-    const row = `${place.name}|${areas.get(areaOf(place))}|${Math.round(place.population / 1000)}`;
+    const row = `${place.name}|${areas.get(areaOf(place))}|${Math.round(place.population / 1000)}|${place.elevation}`;
     return place.isDistrict ? `${row}|d` : row;
   }),
   lats: places.map(({ lat }) => Math.round(lat * COORDINATE_SCALE)),

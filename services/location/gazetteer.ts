@@ -1,5 +1,6 @@
 import type { Gazetteer } from '@/domain/places/cities';
-import { describePosition } from '@/domain/places/naming';
+import { searchCities } from '@/domain/places/citySearch';
+import { describePosition, localityOf } from '@/domain/places/naming';
 import type { Locality, Position } from '@/domain/places/place';
 import type { Zone } from '@/domain/time/zone';
 
@@ -8,6 +9,15 @@ export async function loadGazetteer(): Promise<Gazetteer> {
   return (await import('@/assets/data/cities.json')).default;
 }
 
-export async function namePosition(position: Position, deviceZone: Zone): Promise<Locality> {
+export async function namePosition(position: Position, deviceZone?: Zone): Promise<Locality> {
   return describePosition(await loadGazetteer(), position, deviceZone);
+}
+
+/** Returns the first search result for `text`. */
+export async function findCity(
+  text: string,
+  deviceZone: Zone = 'UTC',
+): Promise<Locality | undefined> {
+  const [city] = searchCities(await loadGazetteer(), text);
+  return city && localityOf(city, deviceZone);
 }
