@@ -69,3 +69,8 @@ export function cityAt(cities: Gazetteer, rank: number): City {
     isDistrict: district !== undefined,
   };
 }
+
+/** Unpacks every row, which is too slow for the app: for scripts and tests. */
+export function listCities(cities: Gazetteer): City[] {
+  return cities.rows.map((_, rank) => cityAt(cities, rank));
+}
