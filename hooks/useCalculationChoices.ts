@@ -4,10 +4,10 @@ import { usePlace } from '@/contexts/PlaceContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import {
   ASR_SCHOOLS,
-  asrSchoolIn,
   AUTOMATIC,
+  getAutomaticAsrSchool,
+  getAutomaticMethod,
   HIGH_LAT_RULES,
-  methodIn,
 } from '@/domain/prayer/conventions';
 import { METHOD_IDS, type MethodId, methodOf } from '@/domain/prayer/methods';
 import type { Settings } from '@/domain/settings';
@@ -30,13 +30,13 @@ export function useCalculationChoices(topic: CalculationTopic): {
   helpFor(choice: Choice): string;
 } {
   const { t } = useLocalization();
-  const { country } = usePlace().place;
+  const { place } = usePlace();
   const settings = useRecord('settings');
 
   function nameOf(choice: Choice): string {
     if (isMethod(choice)) return t(`methods.${choice}`);
     if (choice !== AUTOMATIC) return t(`calculation.${choice}`);
-    const automatic = (topic === 'method' ? methodIn : asrSchoolIn)(country, AUTOMATIC);
+    const automatic = (topic === 'method' ? getAutomaticMethod : getAutomaticAsrSchool)(place);
     return t('calculation.automatic', { choice: nameOf(automatic) });
   }
 

@@ -1,17 +1,21 @@
 import { isUmmAlQuraRamadan } from '../calendar/ramadan';
 import { memoize } from '../memoize';
-import type { Locality } from '../places/place';
 import { type CivilDate, utcDateOf, utcMidnight } from '../time/civilDate';
 import { DAY, type Instant } from '../time/instant';
 import { offsetAt } from '../time/zone';
-import { asrSchoolIn, type CalculationSettings, methodIn } from './conventions';
+import {
+  AUTOMATIC,
+  type CalculationSettings,
+  getAutomaticAsrSchool,
+  getAutomaticMethod,
+} from './conventions';
 import { calculateMethodDay, type MethodDay } from './methodDay';
 import { type MethodId, methodOf } from './methods';
 import { inOrder } from './ordering';
+import type { Site } from './site';
 import { calculateSunDay, type Convention } from './sun';
 
-/** The fields of a Locality that prayer times depend on. */
-export type Site = Omit<Locality, 'name' | 'localNames'>;
+export type { Site };
 
 /** A method's times at one site, before the user's corrections. */
 export interface Calculator extends Convention {
@@ -20,10 +24,10 @@ export interface Calculator extends Convention {
 }
 
 export function createCalculator(site: Site, settings: CalculationSettings): Calculator {
-  const methodId = methodIn(site.country, settings.method);
+  const methodId = settings.method === AUTOMATIC ? getAutomaticMethod(site) : settings.method;
   const convention: Convention = {
     method: methodOf(methodId, settings),
-    asrSchool: asrSchoolIn(site.country, settings.asrSchool),
+    asrSchool: settings.asrSchool === AUTOMATIC ? getAutomaticAsrSchool(site) : settings.asrSchool,
     highLatRule: settings.highLatRule,
   };
   // adhan treats 180° W as 180° E.

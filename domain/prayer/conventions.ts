@@ -1,4 +1,5 @@
 import type { CustomAngles, MethodId } from './methods';
+import type { Site } from './site';
 
 export const ASR_SCHOOLS = ['Shafi', 'Hanafi'] as const;
 export type AsrSchool = (typeof ASR_SCHOOLS)[number];
@@ -44,15 +45,10 @@ function lists(countries: string, country: string | null): boolean {
   return countries.split(' ').some((code) => code === country);
 }
 
-export function methodIn(country: string | null, choice: CalculationSettings['method']): MethodId {
-  if (choice !== AUTOMATIC) return choice;
+export function getAutomaticMethod({ country }: Site): MethodId {
   return COUNTRIES.find(([, countries]) => lists(countries, country))?.[0] ?? 'MWL';
 }
 
-export function asrSchoolIn(
-  country: string | null,
-  choice: CalculationSettings['asrSchool'],
-): AsrSchool {
-  if (choice !== AUTOMATIC) return choice;
+export function getAutomaticAsrSchool({ country }: Site): AsrSchool {
   return lists(HANAFI_COUNTRIES, country) ? 'Hanafi' : 'Shafi';
 }
