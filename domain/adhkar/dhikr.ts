@@ -36,3 +36,8 @@ export interface DhikrItem {
   repeat: number;
   order: number;
 }
+
+/** Falls back to English. Returns undefined for Arabic, which needs no translation. */
+export function getTranslation(dhikr: DhikrItem, language: Language): string | undefined {
+  return language === 'ar' ? undefined : (dhikr.translations[language] ?? dhikr.translations.en);
+}
