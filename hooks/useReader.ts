@@ -1,65 +1,88 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
-import { useServices } from '@/contexts/ServicesContext';
-import type { DhikrCategory, DhikrItem } from '@/domain/adhkar/dhikr';
-import { useAdhkar } from './useAdhkar';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useRecord, useServices } from '@/contexts/ServicesContext';
+import {
+  countFinishedAdhkar,
+  type Counts,
+  createEmptyCounts,
+  findResumeIndex,
+  findUnfinishedIndex,
+  getCounts,
+} from '@/domain/adhkar/progress';
+import type { Round } from '@/domain/adhkar/round';
+import { getDhikrCounts, incrementDhikrCount, setDhikrCounts } from '@/services/actions/adhkar';
+import { useToday } from './useToday';
 
-/** Long enough that a stray extra tap lands on the finished dhikr, not on the next. */
-const ADVANCE_PAUSE_MS = 600;
+/** Long enough that an extra tap hits the finished dhikr, not the next. */
+const ADVANCE_DELAY_MS = 600;
+
+/** Undo outlasts a few taps, because a user who is counting quickly notices a reset late. */
+const UNDO_TAP_LIMIT = 5;
 
 interface Reader {
-  /** Undefined once the round is finished. */
-  dhikr: DhikrItem | undefined;
+  /** Equals the round's item count on the finished page. */
   index: number;
-  total: number;
-  done: number;
   count: number;
-  tap(): void;
-  turnTo(index: number): void;
-  restart(): void;
+  finishedCount: number;
+  canReset: boolean;
+  canUndoReset: boolean;
+  incrementCount(): void;
+  showDhikr(index: number): void;
+  resetCounts(): void;
+  undoReset(): void;
 }
 
-export function useReader(category: DhikrCategory, fresh: boolean): Reader {
-  const { device } = useServices();
-  const round = useAdhkar(category);
-  const { adhkar, remaining } = round;
+/** `round` must not change while the caller is mounted. `onInput` runs on each user action. */
+export function useReader(round: Round, onInput: () => void): Reader {
+  const { device, store } = useServices();
+  const today = useToday();
+  const counts = getCounts(useRecord('dhikrProgress'), round);
+  const [index, setIndex] = useState(() => findResumeIndex(round, counts));
+  const [isAdvancing, setIsAdvancing] = useState(false);
+  const [undoState, setUndoState] = useState<{ counts: Counts; index: number } | null>(null);
+  const tapCount = counts.reduce((sum, count) => sum + count, 0);
+  const canUndoReset = undoState !== null && tapCount < UNDO_TAP_LIMIT;
 
-  /** The next unfinished dhikr, going round to any that were skipped; past the end if none is left. */
-  function unfinishedFrom(start: number): number {
-    const open = remaining.map((dhikr) => adhkar.indexOf(dhikr));
-    return open.find((index) => index >= start) ?? open[0] ?? adhkar.length;
+  function showDhikr(dhikrIndex: number): void {
+    onInput();
+    setIndex(dhikrIndex);
+    setIsAdvancing(false);
   }
 
-  const [page, setPage] = useState({ index: fresh ? 0 : unfinishedFrom(0), leaving: false });
-  const turnTo = (index: number): void => setPage({ index, leaving: false });
-  // Midnight reopens a finished round.
-  const index = page.index < adhkar.length ? page.index : unfinishedFrom(0);
-  const dhikr = adhkar[index];
-
-  const resetRound = useEffectEvent(round.reset);
-  useLayoutEffect(() => void (fresh && resetRound()), [fresh]);
-
-  const advance = useEffectEvent(() => turnTo(unfinishedFrom(index + 1)));
+  const showNextUnfinished = useEffectEvent(() =>
+    showDhikr(findUnfinishedIndex(round, counts, index + 1)),
+  );
   useEffect(() => {
-    if (!page.leaving) return;
-    const timer = setTimeout(advance, ADVANCE_PAUSE_MS);
+    if (!isAdvancing) return;
+    const timer = setTimeout(showNextUnfinished, ADVANCE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [page.leaving]);
+  }, [isAdvancing]);
 
   return {
-    dhikr,
     index,
-    total: adhkar.length,
-    done: adhkar.length - remaining.length,
-    count: dhikr ? round.countOf(dhikr) : 0,
-    tap() {
-      if (!dhikr || page.leaving || !round.count(dhikr)) return;
+    count: counts[index] ?? 0,
+    finishedCount: countFinishedAdhkar(round, counts),
+    canReset: tapCount > 0,
+    canUndoReset,
+    incrementCount() {
+      if (isAdvancing) return;
+      onInput();
+      void incrementDhikrCount(store, round, index, today);
+      // `counts` is stale if two taps arrive before a render.
+      if (getDhikrCounts(store, round)[index] !== round.adhkar[index]?.repeat) return;
       device.tick();
-      setPage({ index, leaving: true });
+      setIsAdvancing(true);
     },
-    turnTo,
-    restart() {
-      round.reset();
-      turnTo(0);
+    showDhikr,
+    resetCounts() {
+      if (!canUndoReset) setUndoState({ counts, index });
+      void setDhikrCounts(store, round, createEmptyCounts(round), today);
+      showDhikr(0);
+    },
+    undoReset() {
+      if (!undoState) return;
+      void setDhikrCounts(store, round, undoState.counts, today);
+      showDhikr(undoState.index);
+      setUndoState(null);
     },
   };
 }

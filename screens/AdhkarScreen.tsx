@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { CategoryCard } from '@/components/adhkar/CategoryCard';
+import { EverydayDuasCard } from '@/components/adhkar/EverydayDuasCard';
 import { Screen } from '@/components/ui/Screen';
 import { CONTENT, SPACE } from '@/constants/layout';
 import { useLocalization } from '@/contexts/LocalizationContext';
@@ -13,7 +14,9 @@ export default function AdhkarScreen(): ReactNode {
       <FlatList
         data={DHIKR_CATEGORIES}
         keyExtractor={(category) => category}
-        renderItem={({ item }) => <CategoryCard category={item} />}
+        renderItem={({ item }) =>
+          item === 'general' ? <EverydayDuasCard /> : <CategoryCard category={item} />
+        }
         contentContainerStyle={styles.list}
       />
     </Screen>

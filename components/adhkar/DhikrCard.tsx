@@ -3,36 +3,30 @@ import { StyleSheet } from 'react-native';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { citationsIn } from '@/domain/adhkar/citations';
-import { type DhikrItem, momentOf } from '@/domain/adhkar/dhikr';
+import { type DhikrItem, getTitleKey, getTranslation } from '@/domain/adhkar/dhikr';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { ArabicText } from './ArabicText';
 
 export function DhikrCard({ dhikr }: { dhikr: DhikrItem }): ReactNode {
   const { t, language, leftToRight } = useLocalization();
   const { primary } = usePalette();
-  const moment = momentOf(dhikr);
+  const titleKey = getTitleKey(dhikr);
+  const translation = getTranslation(dhikr, language);
   const sources = citationsIn(dhikr.source).map(
     ({ book, number }) => `${t(`adhkar.books.${book}`)} ${leftToRight(number)}`,
   );
   return (
     <Card>
-      {moment && (
-        <Text kind="label" centred color={primary}>
-          {t(`adhkar.when.${moment}`)}
+      {titleKey && (
+        <Text kind="label" role="heading" aria-level={2} centred color={primary}>
+          {t(titleKey)}
         </Text>
       )}
-      <Text
-        kind="arabic"
-        centred
-        accessibilityLanguage="ar"
-        maxFontSizeMultiplier={1.6}
-        style={styles.arabic}
-      >
-        {dhikr.arabic}
-      </Text>
-      {language !== 'ar' && (
-        <Text centred style={styles.meaning}>
-          {dhikr.translations[language] ?? dhikr.translations.en}
+      <ArabicText text={dhikr.arabic} />
+      {translation !== undefined && (
+        <Text centred style={styles.translation}>
+          {translation}
         </Text>
       )}
       <Text kind="caption" centred>
@@ -42,7 +36,4 @@ export function DhikrCard({ dhikr }: { dhikr: DhikrItem }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  arabic: { writingDirection: 'rtl' },
-  meaning: { lineHeight: 25 },
-});
+const styles = StyleSheet.create({ translation: { lineHeight: 25 } });

@@ -5,6 +5,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { getTranslation } from '@/domain/adhkar/dhikr';
 import { getDhikr } from '@/services/adhkar/catalog';
 import { Text } from '../ui/Text';
+import { ArabicText } from './ArabicText';
 
 interface Props {
   occasion: 'afterAthan' | 'breakingFast';
@@ -21,16 +22,7 @@ export function OccasionDua({ occasion, color }: Props): ReactNode {
       <Text kind="label" role="heading" aria-level={2} centred color={color}>
         {t(`adhkar.when.${occasion}`)}
       </Text>
-      <Text
-        kind="arabic"
-        centred
-        color={color}
-        accessibilityLanguage="ar"
-        maxFontSizeMultiplier={1.6}
-        style={styles.arabic}
-      >
-        {dhikr.arabic}
-      </Text>
+      <ArabicText text={dhikr.arabic} color={color} isCompact />
       {translation !== undefined && (
         <Text kind="secondary" centred color={color}>
           {translation}
@@ -40,7 +32,4 @@ export function OccasionDua({ occasion, color }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  dua: { gap: SPACE.xs },
-  arabic: { fontSize: 24, lineHeight: 46, writingDirection: 'rtl' },
-});
+const styles = StyleSheet.create({ dua: { gap: SPACE.xs } });

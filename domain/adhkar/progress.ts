@@ -1,31 +1,80 @@
-import type { CivilDate } from '../time/civilDate';
-import type { DhikrItem } from './dhikr';
+import { addDays, type CivilDate } from '../time/civilDate';
+import type { Round } from './round';
 
 export interface DhikrProgress {
   dhikrId: string;
+  roundId: string;
+  /** The date of the round's latest count. */
   date: CivilDate;
   count: number;
 }
 
-type Progress = readonly DhikrProgress[];
+/** One count for each item of `Round.adhkar`. */
+export type Counts = readonly number[];
 
-export function countOf(progress: Progress, dhikr: DhikrItem, today: CivilDate): number {
-  const entry = progress.find(({ dhikrId, date }) => dhikrId === dhikr.id && date === today);
-  return Math.min(entry?.count ?? 0, dhikr.repeat);
+function isInRound({ dhikrId, roundId }: DhikrProgress, round: Round): boolean {
+  return roundId === round.id && round.adhkar.some(({ id }) => id === dhikrId);
 }
 
-/** Also drops other days' counts, so that the record never grows. */
-export function reset(
-  progress: Progress,
-  adhkar: readonly DhikrItem[],
-  today: CivilDate,
-): DhikrProgress[] {
-  return progress.filter(
-    ({ dhikrId, date }) => date === today && !adhkar.some(({ id }) => id === dhikrId),
+export function createEmptyCounts({ adhkar }: Round): Counts {
+  return adhkar.map(() => 0);
+}
+
+function listUnfinishedIndexes({ adhkar }: Round, counts: Counts): number[] {
+  return adhkar.flatMap(({ repeat }, index) => (counts[index] === repeat ? [] : [index]));
+}
+
+export function countFinishedAdhkar(round: Round, counts: Counts): number {
+  return round.adhkar.length - listUnfinishedIndexes(round, counts).length;
+}
+
+/** Searches from `startIndex` and wraps around. Returns the item count if the round is finished. */
+export function findUnfinishedIndex(round: Round, counts: Counts, startIndex: number): number {
+  const indexes = listUnfinishedIndexes(round, counts);
+  return indexes.find((index) => index >= startIndex) ?? indexes[0] ?? round.adhkar.length;
+}
+
+/** Resumes at the furthest counted dhikr, not at an earlier one that the user skipped. */
+export function findResumeIndex(round: Round, counts: Counts): number {
+  const furthestIndex = counts.findLastIndex((count) => count > 0);
+  return findUnfinishedIndex(round, counts, furthestIndex);
+}
+
+/** A finished round resets at midnight, even if its prayer or night continues. */
+export function getCounts(progress: readonly DhikrProgress[], round: Round): Counts {
+  const entries = progress.filter((entry) => isInRound(entry, round));
+  const counts = round.adhkar.map(({ id, repeat }) =>
+    Math.min(entries.find(({ dhikrId }) => dhikrId === id)?.count ?? 0, repeat),
+  );
+  const isFinished = listUnfinishedIndexes(round, counts).length === 0;
+  const isExpired = isFinished && entries.every(({ date }) => date < round.date);
+  return isExpired ? createEmptyCounts(round) : counts;
+}
+
+export function incrementCount({ adhkar }: Round, counts: Counts, dhikrIndex: number): Counts {
+  return counts.map((count, index) =>
+    index === dhikrIndex && count !== adhkar[index]?.repeat ? count + 1 : count,
   );
 }
 
-export function countOnce(progress: Progress, dhikr: DhikrItem, today: CivilDate): DhikrProgress[] {
-  const count = Math.min(countOf(progress, dhikr, today) + 1, dhikr.repeat);
-  return [...reset(progress, [dhikr], today), { dhikrId: dhikr.id, date: today, count }];
+/** Also drops the entries from before yesterday, which bounds the record's size. */
+export function replaceCounts(
+  progress: readonly DhikrProgress[],
+  round: Round,
+  counts: Counts,
+  today: CivilDate,
+): DhikrProgress[] {
+  const yesterday = addDays(today, -1);
+  const otherEntries = progress.filter(
+    (entry) => entry.date >= yesterday && !isInRound(entry, round),
+  );
+  const entries = round.adhkar
+    .map(({ id }, index) => ({
+      dhikrId: id,
+      roundId: round.id,
+      date: today,
+      count: counts[index] ?? 0,
+    }))
+    .filter(({ count }) => count > 0);
+  return [...otherEntries, ...entries];
 }

@@ -1,31 +1,69 @@
-import { countOf, countOnce, reset } from '@/domain/adhkar/progress';
+import {
+  findResumeIndex,
+  getCounts,
+  incrementCount,
+  replaceCounts,
+} from '@/domain/adhkar/progress';
 
 const TODAY = '2027-01-07';
-const DHIKR = { id: 'first', repeat: 3 };
+const TOMORROW = '2027-01-08';
+const ROUND = {
+  id: 'night.2027-01-07',
+  date: TODAY,
+  adhkar: [
+    { id: 'first', repeat: 3 },
+    { id: 'second', repeat: 1 },
+    { id: 'third', repeat: 2 },
+  ],
+};
 
-test('counting increments today’s entry', () => {
-  expect(
-    countOf(countOnce([{ dhikrId: 'first', date: TODAY, count: 1 }], DHIKR, TODAY), DHIKR, TODAY),
-  ).toBe(2);
+test('incrementCount changes only the given index', () => {
+  expect(incrementCount(ROUND, [1, 0, 0], 0)).toEqual([2, 0, 0]);
 });
 
-test('the count never exceeds repeat', () => {
-  const progress = [{ dhikrId: 'first', date: TODAY, count: 3 }];
-  expect(countOnce(progress, DHIKR, TODAY)).toEqual(progress);
+test('a count never exceeds repeat', () => {
+  expect(incrementCount(ROUND, [3, 0, 0], 0)).toEqual([3, 0, 0]);
 });
 
-test('an entry from another date counts as 0', () => {
-  expect(countOf([{ dhikrId: 'first', date: '2027-01-06', count: 2 }], DHIKR, TODAY)).toBe(0);
+test('a stored count above repeat is capped', () => {
+  expect(getCounts(replaceCounts([], ROUND, [9, 0, 0], TODAY), ROUND)).toEqual([3, 0, 0]);
 });
 
-test('counting prunes entries from other dates', () => {
-  const progress = countOnce([{ dhikrId: 'second', date: '2027-01-06', count: 2 }], DHIKR, TODAY);
-  expect(progress).toEqual([{ dhikrId: 'first', date: TODAY, count: 1 }]);
+test('another round starts at zero', () => {
+  const progress = replaceCounts([], ROUND, [2, 0, 0], TODAY);
+  expect(getCounts(progress, { ...ROUND, id: 'other' })).toEqual([0, 0, 0]);
 });
 
-test('reset keeps the counts of other adhkar', () => {
-  const otherEntry = { dhikrId: 'second', date: TODAY, count: 1 };
-  expect(reset([{ dhikrId: 'first', date: TODAY, count: 2 }, otherEntry], [DHIKR], TODAY)).toEqual([
-    otherEntry,
-  ]);
+test.each([
+  ['an unfinished round is kept', [3, 1, 0], TODAY, [3, 1, 0]],
+  ['a round finished before it is reset', [3, 1, 2], TODAY, [0, 0, 0]],
+  ['a round finished after it is kept', [3, 1, 2], TOMORROW, [3, 1, 2]],
+])('after midnight, %s', (_, counts, countDate, expected) => {
+  const progress = replaceCounts([], ROUND, counts, countDate);
+  expect(getCounts(progress, { ...ROUND, date: TOMORROW })).toEqual(expected);
+});
+
+describe('replaceCounts', () => {
+  const progress = replaceCounts([], ROUND, [2, 0, 0], TODAY);
+
+  test.each([
+    ['round', { ...ROUND, id: 'other' }],
+    ['category', { ...ROUND, adhkar: [{ id: 'other', repeat: 1 }] }],
+  ])('for another %s keeps the counts', (_, otherRound) => {
+    expect(getCounts(replaceCounts(progress, otherRound, [1], TODAY), ROUND)).toEqual([2, 0, 0]);
+  });
+
+  test('drops the entries from before yesterday', () => {
+    expect(replaceCounts(progress, { ...ROUND, id: 'other' }, [], '2027-01-09')).toEqual([]);
+  });
+});
+
+test.each([
+  [[0, 0, 0], 0],
+  [[2, 0, 0], 0],
+  [[0, 1, 0], 2],
+  [[0, 1, 2], 0],
+  [[3, 1, 2], 3],
+])('counts %j resume at index %d', (counts, expected) => {
+  expect(findResumeIndex(ROUND, counts)).toBe(expected);
 });
