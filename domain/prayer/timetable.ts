@@ -1,4 +1,5 @@
 import { memoize } from '../memoize';
+import { createMosqueDayReader } from '../mosque/mosqueDay';
 import type { Corrections } from '../places/place';
 import type { CivilDate } from '../time/civilDate';
 import { type Instant, MINUTE } from '../time/instant';
@@ -17,7 +18,10 @@ export interface PrayerTime {
   at: Instant;
   /** Before the user's adjustment. */
   calculatedAt: Instant;
-  basis: Basis;
+  /** `mosque` for a time from the Place's imported table or match. */
+  basis: Basis | 'mosque';
+  /** When the mosque prays it, where its table says so. */
+  congregationAt: Instant | null;
 }
 
 export type PrayerDay = Record<Prayer, PrayerTime>;
@@ -37,12 +41,19 @@ export function createTimetable(
   settings: CalculationSettings,
 ): Timetable {
   const { calculateDay, ...convention } = createCalculator(place, settings);
+  const getCalculatedDay = memoize(calculateDay);
+  const getMosqueDay = place.mosque && createMosqueDayReader(place.mosque.times, place);
   const day = memoize((date: CivilDate): PrayerDay => {
-    const times = calculateDay(date);
+    const mosqueDay = getMosqueDay?.(date);
     return byPrayer((prayer) => {
-      const { at, basis } = times[prayer];
+      const mosqueStart = mosqueDay?.start[prayer] ?? null;
+      const { at, basis } =
+        mosqueStart === null
+          ? getCalculatedDay(date)[prayer]
+          : { at: mosqueStart, basis: 'mosque' as const };
       const adjustment = (place.adjustments?.[prayer] ?? 0) * MINUTE;
-      return { prayer, date, at: at + adjustment, calculatedAt: at, basis };
+      const congregationAt = mosqueDay?.congregation[prayer] ?? null;
+      return { prayer, date, at: at + adjustment, calculatedAt: at, basis, congregationAt };
     });
   });
   return { ...convention, zone: place.timezone, day };

@@ -1,7 +1,5 @@
 import { parseArgs } from 'node:util';
-import type { Gazetteer } from '@/domain/places/cities';
 import { type Axis, LIMITS, parseCoordinate } from '@/domain/places/coordinates';
-import { describePosition } from '@/domain/places/naming';
 import type { Locality } from '@/domain/places/place';
 import { parseZone } from '@/domain/places/zoneSearch';
 import {
@@ -16,6 +14,7 @@ import { fold } from '@/domain/text/fold';
 import { parseWholeNumber, plainText } from '@/domain/text/typed';
 import { type CivilDate, utcDateOf, utcMidnight } from '@/domain/time/civilDate';
 import { dateAt, type Zone } from '@/domain/time/zone';
+import { findCity, loadGazetteer, namePosition } from '@/services/location/gazetteer';
 
 export interface TimetableOptions {
   place: Locality;
@@ -31,6 +30,7 @@ const DATE_RANGE = { min: '1970-01-01', max: '2150-12-31' };
 const FLAGS = {
   lat: { type: 'string', default: '' },
   lng: { type: 'string', default: '' },
+  city: { type: 'string' },
   zone: { type: 'string' },
   from: { type: 'string' },
   days: { type: 'string', default: '30' },
@@ -50,8 +50,8 @@ function parseCoordinateFlag(axis: Axis, value: string): number {
   throw createFlagError(axis, value, `degrees from -${LIMITS[axis]} to ${LIMITS[axis]}`);
 }
 
-function parseZoneFlag(cities: Gazetteer, value: string): Zone {
-  const result = parseZone(cities, value);
+async function parseZoneFlag(value: string): Promise<Zone> {
+  const result = parseZone(await loadGazetteer(), value);
   if (typeof result === 'object') return result.zone;
   throw createFlagError('zone', value, 'an IANA time zone such as Europe/London');
 }
@@ -81,15 +81,25 @@ function parseEnumFlag<Member extends string>(
   throw createFlagError(flag, value, `one of ${members.join(', ')}`);
 }
 
+async function parseCityFlag(value: string, zone?: Zone): Promise<Locality> {
+  const city = await findCity(value, zone);
+  if (city) return city;
+  throw createFlagError('city', value, 'the name of a city in the bundled list');
+}
+
+function parsePositionFlags(lat: string, lng: string, zone?: Zone): Promise<Locality> {
+  const position = { lat: parseCoordinateFlag('lat', lat), lng: parseCoordinateFlag('lng', lng) };
+  return namePosition(position, zone);
+}
+
 /** Parses command-line `args`. An omitted flag takes the value that a fresh install uses. */
-export function parseTimetableOptions(args: string[], cities: Gazetteer): TimetableOptions {
+export async function parseTimetableOptions(args: string[]): Promise<TimetableOptions> {
   const flags = parseArgs({ args, options: FLAGS }).values;
-  const position = {
-    lat: parseCoordinateFlag('lat', flags.lat),
-    lng: parseCoordinateFlag('lng', flags.lng),
-  };
-  const zone = flags.zone === undefined ? undefined : parseZoneFlag(cities, flags.zone);
-  const locality = describePosition(cities, position, zone);
+  const zone = flags.zone === undefined ? undefined : await parseZoneFlag(flags.zone);
+  const locality =
+    flags.city === undefined
+      ? await parsePositionFlags(flags.lat, flags.lng, zone)
+      : await parseCityFlag(flags.city, zone);
   const timezone = zone ?? locality.timezone;
   return {
     place: { ...locality, timezone },
