@@ -18,3 +18,5 @@ declare module 'magvar' {
     when: Date,
   ): number;
 }
+
+declare module '*.css';

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { Mizwala } from '@/app/Mizwala';
+import { nativeUi } from '@/components/native/nativeUi';
 import { syncInBackground } from '@/services/alerts/expo/backgroundSync';
 import { expoAlertAccess } from '@/services/alerts/expo/expoAlertAccess';
 import { expoAlertInbox } from '@/services/alerts/expo/expoAlertInbox';
@@ -29,4 +30,4 @@ const services: Services = {
 
 void preventAutoHideAsync();
 void syncInBackground(getAppServices(services).sync);
-registerRootComponent(() => createElement(Mizwala, { services }));
+registerRootComponent(() => createElement(Mizwala, { services, platformUi: nativeUi }));

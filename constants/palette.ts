@@ -14,6 +14,8 @@ export interface Palette {
   primary: string;
   onPrimary: string;
   tint: string;
+  switchTrack: string;
+  switchThumb: string;
   danger: string;
   warning: string;
   warningTint: string;
@@ -34,6 +36,8 @@ export const LIGHT: Palette = {
   primary: '#22744A',
   onPrimary: '#FFFFFF',
   tint: '#E4F0E9',
+  switchTrack: '#8A918C',
+  switchThumb: '#FFFFFF',
   danger: '#B3261E',
   warning: '#7A4E00',
   warningTint: '#FFF1CF',
@@ -59,6 +63,8 @@ export const DARK: Palette = {
   primary: '#66BB6A',
   onPrimary: '#07130C',
   tint: '#1D3840',
+  switchTrack: '#64748B',
+  switchThumb: '#FFFFFF',
   danger: '#FF9A90',
   warning: '#FFCF70',
   warningTint: '#352C18',

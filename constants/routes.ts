@@ -29,7 +29,11 @@ export type Routes = {
   Calculation: { topic: CalculationTopic };
   Language: undefined;
   About: undefined;
-  AdhkarReader: { category: DhikrCategory; fresh?: boolean };
+  AdhkarReader: {
+    category: DhikrCategory;
+    fresh?: boolean;
+    athan?: { prayer: Prayer; at: Instant };
+  };
   EverydayDuas: undefined;
   Dua: { dhikrId: string };
   KhatmaForm: undefined;

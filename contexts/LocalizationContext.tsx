@@ -13,16 +13,23 @@ export function LocalizationProvider({
   const { device } = useServices();
   const language = useSetting('language');
   const clock24 = useSetting('clock24');
+  const plainNumerals = useSetting('plainNumerals');
   const [localization, setLocalization] = useState(initial);
 
   useEffect(() => {
-    if (localization.language === language && localization.clock24 === clock24) return;
-    let wanted = true;
-    void loadLocalization({ language, clock24 }).then(
-      (loaded) => wanted && setLocalization(loaded),
-    );
-    return () => void (wanted = false);
-  }, [localization, language, clock24]);
+    const isCurrent =
+      localization.language === language &&
+      localization.clock24 === clock24 &&
+      localization.plainNumerals === plainNumerals;
+    if (isCurrent) return;
+    let isCancelled = false;
+    void loadLocalization({ language, clock24, plainNumerals }).then((loaded) => {
+      if (!isCancelled) setLocalization(loaded);
+    });
+    return () => {
+      isCancelled = true;
+    };
+  }, [localization, language, clock24, plainNumerals]);
 
   useEffect(() => device.setLanguage(localization.language), [device, localization.language]);
 

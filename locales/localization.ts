@@ -9,15 +9,22 @@ import { type CivilDate, partsOf, weekdayOf } from '@/domain/time/civilDate';
 import { type Instant, MINUTE } from '@/domain/time/instant';
 import { clockFace } from '@/domain/time/timeOfDay';
 import { type WallTime, wallTimeAt, type Zone } from '@/domain/time/zone';
+import { formatForDisplay, isolateName } from './displayText';
 import { loadLanguage } from './i18n';
 import type { Messages } from './keys';
 
-/** Dates and times are put together here, not by Intl, so that digits are 0–9 in every language. */
+/** Urdu names six parts of the day. The other languages repeat their AM and PM. */
+const HOURS_PER_DAY_PERIOD = 4;
+
+/** Formats without Intl, which Hermes has only in part. Digits are 0-9 until `formatForDisplay`. */
 export interface Localization {
   t: TFunction;
   language: Language;
   clock24: boolean;
+  plainNumerals: boolean;
   direction: Direction;
+  /** The last step for any text on screen or in a notification: digits and direction marks. */
+  formatForDisplay(text: string): string;
   weekdaysShort: string[];
   face(time: WallTime): { digits: string; period: string | null };
   wallTime(time: WallTime): string;
@@ -37,25 +44,35 @@ export interface Localization {
   /** Keeps signs and slashes in order inside right-to-left text. */
   leftToRight(text: string): string;
   list(parts: readonly (string | false | null | undefined)[]): string;
-  place(place: Locality): string;
+  /** For a name that the user typed, whose digits and order must not change. */
+  isolateName(name: string): string;
+  place(place: Locality & { label?: string | null }): string;
 }
 
 export async function loadLocalization({
   language,
   clock24,
-}: Pick<Settings, 'language' | 'clock24'>): Promise<Localization> {
+  plainNumerals,
+}: Pick<Settings, 'language' | 'clock24' | 'plainNumerals'>): Promise<Localization> {
   const i18n = await loadLanguage(language);
   const { t } = i18n;
   const format: Messages['format'] = i18n.getResource(language, 'translation', 'format');
+  function formatDayOfMonth(day: number): string {
+    return day === 1 ? format.firstDay : String(day);
+  }
+
   const words: Localization = {
     t,
     language,
     clock24,
+    plainNumerals,
     direction: directionOf(language),
+    formatForDisplay: (text) => formatForDisplay(text, language, plainNumerals),
     weekdaysShort: format.weekdaysShort,
     face(time) {
       const { digits, period } = clockFace(time, clock24);
-      return { digits, period: period && format[period] };
+      const dayPeriod = format.dayPeriods[Math.floor(time.hour / HOURS_PER_DAY_PERIOD)];
+      return { digits, period: period && (dayPeriod ?? null) };
     },
     wallTime(time) {
       const { digits, period } = words.face(time);
@@ -71,22 +88,26 @@ export async function loadLocalization({
         minutes > 0 && t('units.minutes', { count: minutes }),
       ]);
     },
-    shortDate: (date) => `${partsOf(date).day} ${format.monthsShort[partsOf(date).month - 1]}`,
-    date: (date) => `${partsOf(date).day} ${words.month(date)}`,
+    shortDate: (date) =>
+      `${formatDayOfMonth(partsOf(date).day)} ${format.monthsShort[partsOf(date).month - 1]}`,
+    date: (date) => `${formatDayOfMonth(partsOf(date).day)} ${words.month(date)}`,
     fullDate: (date) =>
       t('format.withWeekday', {
         weekday: format.weekdays[weekdayOf(date)],
         date: words.date(date),
       }),
     month: (date) => `${format.months[partsOf(date).month - 1]} ${partsOf(date).year}`,
-    hijri: (date) => `${date.day} ${words.hijriMonth(date)}`,
+    hijri: (date) => `${formatDayOfMonth(date.day)} ${words.hijriMonth(date)}`,
     hijriMonth: ({ month, year }) => `${format.hijriMonths[month - 1]} ${year}`,
     number: (value) => String(value).replace(/\B(?=(\d{3})+$)/g, format.thousands),
     signed: (value) => words.leftToRight(value > 0 ? `+${value}` : String(value).replace('-', '−')),
     leftToRight: (text) => (words.direction === 'rtl' ? `\u2066${text}\u2069` : text),
     list: (parts) => parts.filter(Boolean).join(format.comma),
-    place: (place) =>
-      place.localNames[language] ?? (place.name || words.leftToRight(formatPosition(place))),
+    isolateName: (name) => isolateName(name, language),
+    place(place) {
+      const name = place.label ?? place.localNames[language] ?? place.name;
+      return name === '' ? words.leftToRight(formatPosition(place)) : words.isolateName(name);
+    },
   };
   return words;
 }

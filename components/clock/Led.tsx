@@ -1,37 +1,49 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, Text, type TextStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FONTS } from '@/constants/type';
-import { Directed } from '../ui/Directed';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { usePlatformUi } from '@/contexts/PlatformContext';
 
 interface Props {
   digits: string;
+  /** The font size. The caller applies the system text size, since only it knows what fits. */
   size: number;
   color: string;
 }
 
-function glow(color: string, radius: number): TextStyle {
-  return Platform.OS === 'web'
-    ? ({ textShadow: `0 0 ${radius}px ${color}` } as TextStyle)
-    : { textShadowColor: color, textShadowRadius: radius };
-}
+/** Below this font size the unlit segments are fainter, because they would obscure the lit ones. */
+const LARGE_SIZE = 40;
 
-/** Seven-segment digits over their faint unlit segments. They never mirror. */
+/** Seven-segment digits over their unlit segments, or plain numerals if the user chose those. */
 export function Led({ digits, size, color }: Props): ReactNode {
-  const face = [styles.face, { fontSize: size, lineHeight: Math.round(size * 1.2), color }];
+  const { Text } = usePlatformUi();
+  const { plainNumerals, formatForDisplay } = useLocalization();
+  const metrics = { fontSize: size, lineHeight: Math.round(size * 1.2), color };
+
+  if (plainNumerals) {
+    return (
+      <Text aria-hidden allowFontScaling={false} style={[styles.plain, metrics]}>
+        {formatForDisplay(digits)}
+      </Text>
+    );
+  }
+
+  const glow = { textShadowColor: `${color}80`, textShadowRadius: size / 4 };
+  const unlitOpacity = size < LARGE_SIZE ? 0.035 : 0.07;
   return (
-    <Directed direction="ltr" aria-hidden>
-      <Text allowFontScaling={false} style={[face, styles.lit, glow(`${color}80`, size / 4)]}>
+    <View aria-hidden>
+      <Text allowFontScaling={false} style={[styles.segments, metrics, styles.lit, glow]}>
         {digits}
       </Text>
-      <Text allowFontScaling={false} style={[face, styles.unlit]}>
-        {digits.replace(/\d+/g, '88')}
+      <Text allowFontScaling={false} style={[styles.segments, metrics, { opacity: unlitOpacity }]}>
+        {digits.replace(/\d/g, '8')}
       </Text>
-    </Directed>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  face: { fontFamily: FONTS.led, textAlign: 'right' },
+  plain: { fontWeight: '700', fontVariant: ['tabular-nums'] },
+  segments: { fontFamily: FONTS.led, textAlign: 'center' },
   lit: { position: 'absolute', width: '100%', zIndex: 1 },
-  unlit: { opacity: 0.09 },
 });

@@ -1,5 +1,6 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Platform } from 'react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, Animated } from 'react-native';
+import { usePlatformUi } from '@/contexts/PlatformContext';
 import { Icon, type IconName } from '../ui/Icon';
 
 const FOCUSED_SCALE = 1.18;
@@ -13,19 +14,19 @@ export function TabIcon({
   color: string;
   focused: boolean;
 }): ReactNode {
+  const { hasNativeAnimationDriver } = usePlatformUi();
   const toValue = focused ? FOCUSED_SCALE : 1;
   const [scale] = useState(() => new Animated.Value(toValue));
+  const lastValue = useRef(toValue);
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((still) => {
-      if (still) scale.setValue(toValue);
-      else
-        Animated.spring(scale, {
-          toValue,
-          friction: 4,
-          useNativeDriver: Platform.OS !== 'web',
-        }).start();
+    if (toValue === lastValue.current) return;
+    lastValue.current = toValue;
+    const spring = { toValue, friction: 4, useNativeDriver: hasNativeAnimationDriver };
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) => {
+      if (isMotionReduced) scale.setValue(toValue);
+      else Animated.spring(scale, spring).start();
     });
-  }, [scale, toValue]);
+  }, [scale, toValue, hasNativeAnimationDriver]);
   return (
     <Animated.View style={{ transform: [{ scale }] }}>
       <Icon name={name} color={color} />

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TARGET } from '@/constants/layout';
 import { usePalette } from '@/contexts/ThemeContext';
+import { Announcer } from './Announcer';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface BannerAction {
   label: string;
+  testID?: string;
   onPress(): unknown;
 }
 
@@ -21,6 +23,7 @@ export function Banner({ icon = 'alert-circle-outline', message, actions = [] }:
   const { warning, warningTint, text } = usePalette();
   return (
     <View role="alert" aria-live="polite" style={[styles.banner, { backgroundColor: warningTint }]}>
+      <Announcer text={message} announcesOnMount />
       <View style={styles.message}>
         <Icon name={icon} size={20} color={warning} />
         <Text kind="secondary" color={text} style={styles.text}>
@@ -28,8 +31,14 @@ export function Banner({ icon = 'alert-circle-outline', message, actions = [] }:
         </Text>
       </View>
       <View style={styles.actions}>
-        {actions.map(({ label, onPress }) => (
-          <Touchable key={label} onPress={() => onPress()} style={styles.action}>
+        {actions.map(({ label, testID, onPress }) => (
+          <Touchable
+            key={label}
+            isSingleUse
+            testID={testID}
+            onPress={() => onPress()}
+            style={styles.action}
+          >
             <Text kind="secondary" centred color={warning} style={styles.actionLabel}>
               {label}
             </Text>

@@ -17,7 +17,7 @@ export function Confirm({ action, onConfirm, ...dialog }: Props): ReactNode {
   }
   return (
     <Dialog {...dialog}>
-      <Button label={action} color={danger} onPress={confirm} />
+      <Button isSingleUse label={action} color={danger} onPress={confirm} />
     </Dialog>
   );
 }

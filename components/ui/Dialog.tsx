@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { usePalette } from '@/contexts/ThemeContext';
@@ -13,6 +13,8 @@ import { Text } from './Text';
 export interface DialogProps {
   title: string;
   body?: string;
+  /** Replaces "Cancel". */
+  closeLabel?: string;
   onClose(): void;
 }
 
@@ -20,6 +22,7 @@ export interface DialogProps {
 export function Dialog({
   title,
   body,
+  closeLabel,
   onClose,
   children,
 }: PropsWithChildren<DialogProps>): ReactNode {
@@ -35,21 +38,28 @@ export function Dialog({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <ScrollView
-        style={{ backgroundColor: scrim }}
-        contentContainerStyle={[styles.scrim, { paddingVertical: top + SPACE.lg }]}
-      >
-        <Directed direction={direction} style={styles.frame}>
-          <Card style={[styles.sheet, { backgroundColor: sheet }]}>
-            <Text kind="heading" role="heading">
-              {title}
-            </Text>
-            {body !== undefined && <Text kind="secondary">{body}</Text>}
-            {children}
-            <Button look="plain" label={t('common.cancel')} onPress={onClose} />
-          </Card>
-        </Directed>
-      </ScrollView>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: scrim }}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.scrim, { paddingVertical: top + SPACE.lg }]}
+        >
+          <Directed direction={direction} style={styles.frame}>
+            <Card style={[styles.sheet, { backgroundColor: sheet }]}>
+              <Text kind="heading" role="heading">
+                {title}
+              </Text>
+              {body !== undefined && <Text kind="secondary">{body}</Text>}
+              {children}
+              <Button
+                isSingleUse
+                look="plain"
+                label={closeLabel ?? t('common.cancel')}
+                onPress={onClose}
+              />
+            </Card>
+          </Directed>
+        </ScrollView>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

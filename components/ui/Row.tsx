@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { usePalette } from '@/contexts/ThemeContext';
+import { useWindowMetrics } from '@/contexts/WindowContext';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -27,7 +28,7 @@ const MAX_FONT_SCALE_WITH_ICON = 1.5;
 /** A grouped row. One that can be pressed ends in a chevron unless it has children of its own. */
 export function Row({ icon, title, subtitle, color, children, style, ...touch }: Props): ReactNode {
   const { secondary } = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   const label = (
     <View style={styles.label}>
       {icon && fontScale <= MAX_FONT_SCALE_WITH_ICON && <IconTile name={icon} color={color} />}

@@ -1,13 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, CONTENT, ROOMY_HEIGHT, SPACE } from '@/constants/layout';
+import { usePlatformUi } from '@/contexts/PlatformContext';
+import { useWindowMetrics } from '@/contexts/WindowContext';
 import { Header, type HeaderProps } from './Header';
 import { StoreBanner } from './StoreBanner';
 
@@ -22,7 +18,8 @@ interface Props extends PropsWithChildren, HeaderProps {
 
 export function Screen({ scrolls = true, pinned, footer, children, ...header }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowMetrics();
+  const { ScrollView } = usePlatformUi();
   const roomy = height / fontScale >= ROOMY_HEIGHT;
   const clearOfHomeBar = { paddingBottom: bottom + SPACE.lg };
   return (
@@ -34,7 +31,6 @@ export function Screen({ scrolls = true, pinned, footer, children, ...header }: 
       {roomy && pinned && <View style={[styles.band, styles.pinned]}>{pinned}</View>}
       {scrolls ? (
         <ScrollView
-          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[CONTENT, styles.content, !footer && clearOfHomeBar]}
         >

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { usePlatformUi } from '@/contexts/PlatformContext';
 import { usePalette } from '@/contexts/ThemeContext';
 import { Row, type RowLabel } from './Row';
 
@@ -8,23 +8,19 @@ interface Props extends RowLabel {
   onChange(on: boolean): void;
 }
 
-/** The whole row is the switch. The system's own would not mirror until the app restarts. */
 export function SwitchRow({ on, onChange, ...label }: Props): ReactNode {
-  const { primary, onPrimary, secondary } = usePalette();
-  const track = on
-    ? [styles.on, { backgroundColor: primary, borderColor: primary }]
-    : { borderColor: secondary };
+  const { Switch } = usePlatformUi();
+  const { primary, switchTrack, switchThumb } = usePalette();
   return (
-    <Row {...label} role="switch" aria-checked={on} onPress={() => onChange(!on)}>
-      <View style={[styles.track, track]}>
-        <View style={[styles.thumb, { backgroundColor: on ? onPrimary : secondary }]} />
-      </View>
+    <Row {...label}>
+      <Switch
+        aria-label={label.title}
+        value={on}
+        onValueChange={onChange}
+        trackColor={{ true: primary, false: switchTrack }}
+        ios_backgroundColor={switchTrack}
+        thumbColor={switchThumb}
+      />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { width: 50, padding: 3, borderWidth: 2, borderRadius: 15, alignItems: 'flex-start' },
-  on: { alignItems: 'flex-end' },
-  thumb: { width: 20, height: 20, borderRadius: 10 },
-});

@@ -1,36 +1,57 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, Platform, type TextProps } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import type { TextProps } from 'react-native';
 import { TYPE } from '@/constants/type';
-import { usePalette } from '@/contexts/ThemeContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
+import { usePlatformUi } from '@/contexts/PlatformContext';
+import { usePalette } from '@/contexts/ThemeContext';
+import { Announcer } from './Announcer';
+
+type TextChild = string | number | boolean | null | undefined;
 
 interface Props extends TextProps {
   kind?: keyof typeof TYPE;
   color?: string;
   centred?: boolean;
+  children: TextChild | TextChild[];
 }
 
-// A phone mirrors "left" in a right-to-left layout; a browser does not.
-const START = { ltr: 'left', rtl: Platform.OS === 'web' ? 'right' : 'left' } as const;
-
-/** Aligns by the app's language. Left alone, text aligns by its own script. */
-export function Text({ kind = 'body', color, centred, style, ...props }: Props): ReactNode {
+/** Aligns by the app's language, not by the script of its text, and applies the chosen digits. */
+export function Text({
+  kind = 'body',
+  color,
+  centred,
+  style,
+  children,
+  ...props
+}: Props): ReactNode {
+  const { Text: PlatformText } = usePlatformUi();
   const palette = usePalette();
-  const { direction } = useLocalization();
-  const quiet = kind === 'secondary' || kind === 'caption';
-  return (
-    <NativeText
+  const { direction, formatForDisplay } = useLocalization();
+  const text = typeof children === 'string' ? children : Children.toArray(children).join('');
+  const isSecondary = kind === 'secondary' || kind === 'caption';
+  const element = (
+    <PlatformText
       {...props}
       style={[
         TYPE[kind],
         {
-          color: color ?? (quiet ? palette.secondary : palette.text),
-          textAlign: centred ? 'center' : START[direction],
+          color: color ?? (isSecondary ? palette.secondary : palette.text),
+          // React Native mirrors "left" in a right-to-left layout.
+          textAlign: centred ? 'center' : 'left',
           writingDirection: direction,
           maxWidth: '100%',
         },
         style,
       ]}
-    />
+    >
+      {formatForDisplay(text)}
+    </PlatformText>
+  );
+  if (!props['aria-live']) return element;
+  return (
+    <>
+      {element}
+      <Announcer text={text} announcesOnMount={props.role === 'alert'} />
+    </>
   );
 }

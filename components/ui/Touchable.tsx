@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -7,17 +8,27 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TARGET } from '@/constants/layout';
+import { guardAgainstSecondTap, isSecondTap } from './doubleTapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Whether a press removes this control, which would expose another to a double tap. */
+  isSingleUse?: boolean;
 }
 
 /** Under every control: a role, a thumb-sized target, and a visible press. */
-export function Touchable({ style, ...props }: TouchableProps): ReactNode {
+export function Touchable({ style, isSingleUse, onPress, ...props }: TouchableProps): ReactNode {
+  function handlePress(event: GestureResponderEvent): void {
+    if (event && isSecondTap(event)) return;
+    if (event && isSingleUse) guardAgainstSecondTap(event);
+    onPress?.(event);
+  }
+
   return (
     <Pressable
       role="button"
       {...props}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,
@@ -29,7 +40,7 @@ export function Touchable({ style, ...props }: TouchableProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: TARGET, minHeight: TARGET, userSelect: 'none' },
+  target: { minWidth: TARGET, minHeight: TARGET },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Mizwala } from '@/app/Mizwala';
+import { nativeUi } from '@/components/native/nativeUi';
 import { createFakeServices } from './services';
 
 /** Runs pending promises and the timers due within `durationMs`, then flushes React updates. */
@@ -10,10 +11,16 @@ export function advanceTimers(durationMs = 0) {
 /** Renders the whole app with React Native components, fake timers and the given `services`. */
 export async function renderApp(services = createFakeServices()) {
   jest.useFakeTimers();
-  render(<Mizwala services={services} />);
+  render(<Mizwala services={services} platformUi={nativeUi} />);
   await screen.findByTestId('tab-home', { includeHiddenElements: true });
   await advanceTimers();
   return services;
+}
+
+export async function toggleSwitch(name) {
+  const control = await screen.findByRole('switch', { name });
+  fireEvent(control, 'valueChange', !control.props.value);
+  await advanceTimers();
 }
 
 export async function pressControl(name, role = 'button') {
