@@ -14,6 +14,7 @@ import { usePalette } from '@/contexts/ThemeContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { followDeliveries } from '@/services/alerts/deliveries';
 import { keepInSync } from '@/services/alerts/keepInSync';
+import { watchTravel } from '@/services/location/watchTravel';
 import { openAlert } from './openAlert';
 import { Screens } from './Screens';
 
@@ -32,6 +33,7 @@ export function Navigation(): ReactNode {
 
   useEffect(hideSplash, []);
   useEffect(() => keepInSync(core), [core]);
+  useEffect(() => (settled ? watchTravel(core) : undefined), [core, settled]);
   // The tap that started the app waits in the inbox until there is a screen to open.
   useEffect(() => {
     if (ready && settled)

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { ScreenBoundary } from '@/components/navigation/ScreenBoundary';
 import { TabBar } from '@/components/navigation/TabBar';
+import { MethodOffer } from '@/components/place/MethodOffer';
 import type { TabRoutes } from '@/constants/routes';
 import HomeScreen from '@/screens/HomeScreen';
 import { onDemand } from './onDemand';
@@ -17,18 +18,21 @@ const Settings = onDemand(() => import('@/screens/SettingsScreen'));
 
 export function Tabs(): ReactNode {
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
-    >
-      <Tab.Screen name="home" component={HomeScreen} />
-      <Tab.Screen name="qibla" component={Qibla} />
-      <Tab.Screen name="adhkar" component={Adhkar} />
-      <Tab.Screen name="calendar" component={Calendar} />
-      <Tab.Screen name="ramadan" component={Ramadan} />
-      <Tab.Screen name="khatma" component={Khatma} />
-      <Tab.Screen name="settings" component={Settings} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      >
+        <Tab.Screen name="home" component={HomeScreen} />
+        <Tab.Screen name="qibla" component={Qibla} />
+        <Tab.Screen name="adhkar" component={Adhkar} />
+        <Tab.Screen name="calendar" component={Calendar} />
+        <Tab.Screen name="ramadan" component={Ramadan} />
+        <Tab.Screen name="khatma" component={Khatma} />
+        <Tab.Screen name="settings" component={Settings} />
+      </Tab.Navigator>
+      <MethodOffer />
+    </>
   );
 }

@@ -58,7 +58,7 @@ export function DevControls(): ReactNode {
       />
       <DevSwitch
         label="Location allowed"
-        getValue={() => location.answer !== 'denied'}
+        getValue={() => !location.isDenied()}
         onChange={(isAllowed) => setPosition(isAllowed ? NEW_YORK : 'denied')}
       />
       <DevSwitch
@@ -68,7 +68,11 @@ export function DevControls(): ReactNode {
       />
       <label>
         Heading{' '}
-        <input type="range" max={359} onChange={({ target }) => location.face(target.value)} />
+        <input
+          type="range"
+          max={359}
+          onChange={({ target }) => location.setHeading(target.value)}
+        />
       </label>
     </div>
   );

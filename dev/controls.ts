@@ -6,8 +6,10 @@ export const controls = {
   pending: alerts.scheduler.listPending,
   setNow: (iso: string): void => clock.set(Date.parse(iso)),
   setForeground: device.setForeground,
-  setPosition: (answer: string): void => void (location.answer = answer),
-  setHeading: (heading: number | 'none'): void => location.face(String(heading)),
+  setZone: device.setZone,
+  pressBack: device.pressBack,
+  setPosition: location.setPosition,
+  setHeading: location.setHeading,
   /** `sound` is a bundled sound's name, `default` for the phone's tone, or false for none. */
   delivered: (): (Omit<Alert, 'sound'> & { sound: string | false })[] =>
     alerts.delivered.map(({ sound, ...alert }) => ({

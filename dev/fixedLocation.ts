@@ -10,46 +10,61 @@ const FAILURES: readonly LocationFailure[] = ['denied', 'off', 'unavailable', 't
 const GRANTED = 'location=granted';
 
 export interface FixedLocation extends LocationSource {
-  /** `lat,lng` or a failure. */
-  answer: string;
+  isDenied(): boolean;
+  /** `lat,lng` or a failure. Leaving `denied` grants permission, as the system settings do. */
+  setPosition(position: string): void;
   /** Degrees from true north, or `none` for no sensor. */
-  face(heading: string): void;
+  setHeading(heading: number | string, needsCalibration?: boolean): void;
 }
 
-export function createFixedLocation(answer: string, firstHeading: string): FixedLocation {
-  const turns = createListeners();
-  let heading = firstHeading;
+export function createFixedLocation(
+  initialPosition: string,
+  initialHeading: string,
+): FixedLocation {
+  const compassListeners = createListeners();
+  let position = initialPosition;
+  let compass = { heading: initialHeading, needsCalibration: false };
 
-  function find(): Position | LocationFailure {
-    const [lat = NaN, lng = NaN] = source.answer.split(',').map(Number);
+  const isDenied = (): boolean => position === 'denied';
+  const isGranted = (): boolean => !isDenied() && document.cookie.includes(GRANTED);
+
+  function parsePosition(): Position | LocationFailure {
+    const [lat = NaN, lng = NaN] = position.split(',').map(Number);
     if (Math.abs(lat) <= 90 && Math.abs(lng) <= 180) return { lat, lng };
-    return FAILURES.find((failure) => failure === source.answer) ?? 'unavailable';
+    return FAILURES.find((failure) => failure === position) ?? 'unavailable';
   }
 
-  const source: FixedLocation = {
-    answer,
-    face(next) {
-      heading = next;
-      turns.notify();
+  async function requestPermission(): Promise<boolean> {
+    if (!isDenied()) document.cookie = GRANTED;
+    return isGranted();
+  }
+
+  return {
+    isDenied,
+    setPosition(newPosition) {
+      if (isDenied()) document.cookie = GRANTED;
+      position = newPosition;
     },
-    async requestPermission() {
-      if (find() !== 'denied') document.cookie = GRANTED;
-      return find() !== 'denied';
+    setHeading(heading, needsCalibration = false) {
+      compass = { heading: String(heading), needsCalibration };
+      compassListeners.notify();
     },
-    locate: () => source.requestPermission().then(find),
+    requestPermission,
+    isEnabled: async () => isGranted() && position !== 'off',
+    locate: () => requestPermission().then(parsePosition),
     async locateQuietly() {
-      const found = find();
-      return document.cookie.includes(GRANTED) && typeof found !== 'string' ? found : null;
+      const result = parsePosition();
+      return isGranted() && typeof result !== 'string' ? result : null;
     },
     watchCompass(listener) {
-      function report(): void {
-        if (find() === 'denied') listener('denied');
+      function emitReading(): void {
+        const { heading, needsCalibration } = compass;
+        if (isDenied()) listener('denied');
         else if (heading === 'none') listener('noSensor');
-        else listener({ magnetic: +heading, geographic: +heading, needsCalibration: false });
+        else listener({ magnetic: +heading, geographic: +heading, needsCalibration });
       }
-      report();
-      return turns.add(report);
+      emitReading();
+      return compassListeners.add(emitReading);
     },
   };
-  return source;
 }

@@ -20,7 +20,7 @@ export type CompassState = Facing | CompassFailure | 'waiting';
 
 /** Runs the sensor only while the screen shows, and ticks once on facing `bearing`. */
 export function useCompass(bearing: number): { compass: CompassState; allow(): Promise<void> } {
-  const { location, device, clock } = useServices();
+  const { location, positionTracker, device, clock } = useServices();
   const { place } = usePlace();
   const showing = useShowing();
   const [compass, setCompass] = useState<CompassState>('waiting');
@@ -34,7 +34,7 @@ export function useCompass(bearing: number): { compass: CompassState; allow(): P
       if (typeof reading === 'string') return setCompass(reading);
       const north = reading.geographic ?? reading.magnetic + declination;
       const turn = turnBetween(north, bearing);
-      const aligned = isAligned(turn, wasAligned);
+      const aligned = !reading.needsCalibration && isAligned(turn, wasAligned);
       if (aligned && !wasAligned) device.tick();
       wasAligned = aligned;
       setCompass((last) => {
@@ -46,8 +46,9 @@ export function useCompass(bearing: number): { compass: CompassState; allow(): P
   }, [showing, grants, bearing, place, location, device, clock]);
 
   async function allow(): Promise<void> {
-    if (await location.requestPermission()) setGrants(grants + 1);
-    else await device.openSettings();
+    if (!(await location.requestPermission())) return device.openSettings();
+    setGrants(grants + 1);
+    await positionTracker.refreshPosition();
   }
 
   return { compass, allow };

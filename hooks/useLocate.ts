@@ -1,33 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import type { LocationFailure } from '@/domain/places/place';
-import { namePosition } from '@/services/location/gazetteer';
+import { getActivePlace, type LocationFailure } from '@/domain/places/place';
 import { setActivePlace } from '@/services/actions/places';
+import { namePosition } from '@/services/location/gazetteer';
+import { type LocationRequest, useLocationRequest } from './useLocationRequest';
 
-/** Makes the phone's position the Place. A failure leaves the stored Place as it is. */
-export function useLocate(onDone: (failure?: LocationFailure) => void): {
-  locating: boolean;
-  locate(): Promise<void>;
-} {
+/** `superseded` means that the user chose another Place, or left the screen, before the fix came. */
+type LocateResult = 'located' | 'superseded' | LocationFailure;
+
+/** Makes the device's position the active Place. A failure leaves the stored Place unchanged. */
+export function useLocate(
+  initialFailure?: LocationFailure,
+): Omit<LocationRequest, 'requestPosition'> & { locate(): Promise<LocateResult> } {
   const services = useServices();
-  const { location, device, store } = services;
   const navigation = useNavigation();
-  const [locating, setLocating] = useState(false);
+  const { requestPosition, ...state } = useLocationRequest(initialFailure);
+  const getActivationTime = (): number | undefined =>
+    getActivePlace(services.store.get('places'))?.updatedAt;
 
-  async function locate(): Promise<void> {
-    const before = store.get('places');
-    setLocating(true);
-    const found = await location.locate();
-    const named =
-      typeof found === 'string' ? found : await namePosition(found, device.locale().zone);
-    setLocating(false);
-    // A slow fix must not undo a city that the user picked meanwhile.
-    if (store.get('places') !== before || !navigation.isFocused()) return;
-    if (typeof named === 'string') return onDone(named);
-    void setActivePlace(services, named, 'gps');
-    onDone();
+  async function locate(): Promise<LocateResult> {
+    const activationTime = getActivationTime();
+    const position = await requestPosition();
+    const result =
+      typeof position === 'string'
+        ? position
+        : await namePosition(position, services.device.locale().zone);
+    if (getActivationTime() !== activationTime || !navigation.isFocused()) return 'superseded';
+    if (typeof result === 'string') return result;
+    void setActivePlace(services, result, 'gps');
+    return 'located';
   }
 
-  return { locating, locate };
+  return { ...state, locate };
 }

@@ -8,7 +8,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Locality } from '@/domain/places/place';
 import { useLoaded } from '@/hooks/useLoaded';
-import { setActivePlace, updatePlace } from '@/services/actions/places';
+import { editPlaceLocality, setActivePlace } from '@/services/actions/places';
 import { loadGazetteer } from '@/services/location/gazetteer';
 
 export default function CoordinatesScreen({
@@ -22,7 +22,7 @@ export default function CoordinatesScreen({
   const cities = useLoaded(loadGazetteer);
 
   function save(locality: Locality): void {
-    if (editedPlace) void updatePlace(services.store, editedPlace.id, locality);
+    if (editedPlace) void editPlaceLocality(services, editedPlace, locality);
     else void setActivePlace(services, locality, 'manual');
     navigation.popToTop();
   }

@@ -26,9 +26,12 @@ export default function OnboardingScreen({ navigation }: ScreenProps<'Onboarding
   const { t, ...words } = useLocalization();
   const [, change] = useSettings();
   const place = use(PlaceContext)?.place;
-  const { locate, locating } = useLocate(
-    (failure) => failure && navigation.navigate('Place', { failure }),
-  );
+  const { locate: locateDevice, isLocating: locating } = useLocate();
+  async function locate(): Promise<void> {
+    const result = await locateDevice();
+    if (result !== 'located' && result !== 'superseded')
+      navigation.navigate('Place', { failure: result });
+  }
 
   const [step, setStep] = useState(LANGUAGE);
   const [placeSeen, setPlaceSeen] = useState(place);

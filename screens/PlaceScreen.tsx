@@ -1,63 +1,70 @@
 import { type ReactNode, use, useState } from 'react';
 import { CityResults } from '@/components/place/CityResults';
-import { Banner } from '@/components/ui/Banner';
-import { Field } from '@/components/ui/Field';
+import { CurrentPlace } from '@/components/place/CurrentPlace';
+import { LocationFailureBanner } from '@/components/place/LocationFailureBanner';
+import { SavedPlaces } from '@/components/place/SavedPlaces';
 import { Loading } from '@/components/ui/Loading';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
 import type { ScreenProps } from '@/constants/routes';
-import { useServices } from '@/contexts/ServicesContext';
-import { PlaceContext } from '@/contexts/PlaceContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
+import { PlaceContext } from '@/contexts/PlaceContext';
+import { useServices } from '@/contexts/ServicesContext';
 import type { City } from '@/domain/places/cities';
-import { formatPosition } from '@/domain/places/coordinates';
 import { localityOf } from '@/domain/places/naming';
+import type { Place } from '@/domain/places/place';
 import { MAX_FIELD_LENGTH } from '@/domain/text/typed';
 import { useLoaded } from '@/hooks/useLoaded';
 import { useLocate } from '@/hooks/useLocate';
-import { setActivePlace } from '@/services/actions/places';
+import { setActivePlace, switchToPlace } from '@/services/actions/places';
 import { loadGazetteer } from '@/services/location/gazetteer';
 
 export default function PlaceScreen({ navigation, route }: ScreenProps<'Place'>): ReactNode {
   const services = useServices();
-  const { device } = services;
-  const { t, ...words } = useLocalization();
+  const { t } = useLocalization();
   const place = use(PlaceContext)?.place;
   const cities = useLoaded(loadGazetteer);
   const [query, setQuery] = useState('');
-  const [failure, setFailure] = useState(route.params?.failure);
-  const { locate, locating } = useLocate((why) => (why ? setFailure(why) : navigation.goBack()));
+  const { locate, isLocating, failure } = useLocate(route.params?.failure);
 
-  const tooLong = query.length > MAX_FIELD_LENGTH;
-  const searching = query.trim() !== '' && !tooLong;
-  const remedies =
-    failure === 'denied' ? [{ label: t('common.openSettings'), onPress: device.openSettings }] : [];
+  const isTooLong = query.length > MAX_FIELD_LENGTH;
+  const isSearching = query.trim() !== '' && !isTooLong;
 
-  function pick(city: City): void {
-    void setActivePlace(services, localityOf(city, device.locale().zone), 'manual');
+  function selectCity(city: City): void {
+    void setActivePlace(services, localityOf(city, services.device.locale().zone), 'manual');
     navigation.goBack();
+  }
+
+  function selectSavedPlace(savedPlace: Place): void {
+    void switchToPlace(services, savedPlace);
+    navigation.goBack();
+  }
+
+  async function selectDevicePosition(): Promise<void> {
+    if ((await locate()) === 'located') navigation.goBack();
   }
 
   return (
     <Screen title={t('place.title')} onBack={navigation.goBack}>
-      <Field
+      <SearchField
         label={t('place.search')}
+        hint={t('place.searchHint')}
         value={query}
-        error={tooLong ? t('common.tooLong', { max: MAX_FIELD_LENGTH }) : undefined}
-        enterKeyHint="search"
+        error={isTooLong ? t('common.tooLong', { max: MAX_FIELD_LENGTH }) : undefined}
         onChangeText={setQuery}
       />
-      {searching &&
-        (cities ? <CityResults cities={cities} query={query} onPick={pick} /> : <Loading />)}
-      {failure && !locating && <Banner message={t(`place.${failure}`)} actions={remedies} />}
+      {isSearching &&
+        (cities ? <CityResults cities={cities} query={query} onPick={selectCity} /> : <Loading />)}
+      {failure && <LocationFailureBanner failure={failure} />}
       <Section>
         <Row
           icon="crosshairs-gps"
-          title={t(locating ? 'place.locating' : 'place.useGps')}
+          title={t(isLocating ? 'place.locating' : 'place.useGps')}
           subtitle={t('place.private')}
-          disabled={locating}
-          onPress={locate}
+          disabled={isLocating}
+          onPress={selectDevicePosition}
         />
         <Row
           icon="latitude"
@@ -65,20 +72,11 @@ export default function PlaceScreen({ navigation, route }: ScreenProps<'Place'>)
           onPress={() => navigation.navigate('Coordinates')}
         />
       </Section>
-      {place && !searching && (
-        <Section title={t('place.current')}>
-          <Row
-            icon="map-marker"
-            title={words.place(place)}
-            subtitle={words.leftToRight(formatPosition(place))}
-          />
-          <Row
-            icon="map-clock-outline"
-            title={t('place.zone')}
-            subtitle={place.timezone}
-            onPress={() => navigation.navigate('Coordinates', { editing: true })}
-          />
-        </Section>
+      {place && !isSearching && (
+        <>
+          <CurrentPlace place={place} />
+          <SavedPlaces onSelect={selectSavedPlace} />
+        </>
       )}
     </Screen>
   );

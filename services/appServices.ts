@@ -2,12 +2,14 @@ import { preferredLanguage } from '@/domain/language';
 import { memoize } from '@/domain/memoize';
 import { type AlarmSync, createAlarmSync } from './alerts/alarmSync';
 import { appendError, type ErrorLogger } from './errorLog';
+import { createPositionTracker, type PositionTracker } from './location/positionTracker';
 import type { Services } from './Services';
 import { createRecordStore, type RecordStore } from './store/recordStore';
 
 export interface AppServices extends Services {
   store: RecordStore;
   sync: AlarmSync;
+  positionTracker: PositionTracker;
   logError: ErrorLogger;
 }
 
@@ -22,5 +24,11 @@ export const getAppServices = memoize((services: Services): AppServices => {
     void appendError(store, clock.now(), operation, error);
   }
 
-  return { ...services, store, logError, sync: createAlarmSync(services, store) };
+  return {
+    ...services,
+    store,
+    logError,
+    positionTracker: createPositionTracker(services.location),
+    sync: createAlarmSync(services, store),
+  };
 });

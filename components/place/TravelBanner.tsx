@@ -1,27 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useServices } from '@/contexts/ServicesContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { withDeclined } from '@/domain/places/travel';
-import { setActivePlace } from '@/services/actions/places';
+import { usePlace } from '@/contexts/PlaceContext';
+import { useRecord, useServices } from '@/contexts/ServicesContext';
+import { findKeptPlace } from '@/domain/places/savedPlaces';
 import { useTravelOffer } from '@/hooks/useTravelOffer';
+import { setActivePlace } from '@/services/actions/places';
+import { declineTravelOffer } from '@/services/actions/travel';
 import { Banner } from '../ui/Banner';
 
-export function TravelBanner(): ReactNode {
+/** With `isPersistent` the offer cannot be declined, and shows even after a decline elsewhere. */
+export function TravelBanner({ isPersistent = false }: { isPersistent?: boolean }): ReactNode {
   const services = useServices();
-  const { store, clock } = services;
-  const { t, place } = useLocalization();
-  const offer = useTravelOffer();
+  const navigation = useNavigation();
+  const { t, place: formatPlace } = useLocalization();
+  const { place } = usePlace();
+  const places = useRecord('places');
+  const offer = useTravelOffer(isPersistent);
   if (!offer) return null;
-  const decline = (): Promise<void> =>
-    store.set({ declinedSpots: withDeclined(store.get('declinedSpots'), offer, clock.now()) });
+
+  const locality = offer.kind === 'position' ? offer.locality : null;
+  const message = locality
+    ? t('place.travelled', { place: formatPlace(findKeptPlace(places, locality) ?? locality) })
+    : t('travel.zoneChanged', { place: formatPlace(place) });
+  const decline = {
+    label: t('common.notNow'),
+    onPress: () => declineTravelOffer(services, place, locality),
+  };
+  const accept = {
+    label: t('place.update'),
+    testID: 'travel-accept',
+    onPress: () =>
+      locality ? setActivePlace(services, locality, 'gps') : navigation.navigate('Place'),
+  };
   return (
     <Banner
       icon="airplane"
-      message={t('place.travelled', { place: place(offer) })}
-      actions={[
-        { label: t('common.notNow'), onPress: decline },
-        { label: t('place.update'), onPress: () => void setActivePlace(services, offer, 'gps') },
-      ]}
+      message={message}
+      actions={isPersistent ? [accept] : [decline, accept]}
     />
   );
 }

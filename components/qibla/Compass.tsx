@@ -27,11 +27,19 @@ export function Compass({ bearing }: { bearing: number }): ReactNode {
   const side = compass.turn > 0 ? 'right' : 'left';
   return (
     <>
-      <Text kind="heading" centred aria-live="polite" color={compass.aligned ? primary : undefined}>
-        {t(`qibla.${compass.aligned ? 'aligned' : side}`)}
-      </Text>
+      {compass.needsCalibration ? (
+        <Banner icon="infinity" message={t('qibla.inaccurate')} />
+      ) : (
+        <Text
+          kind="heading"
+          centred
+          aria-live="polite"
+          color={compass.aligned ? primary : undefined}
+        >
+          {t(`qibla.${compass.aligned ? 'aligned' : side}`)}
+        </Text>
+      )}
       <Dial bearing={bearing} facing={compass} />
-      {compass.needsCalibration && <Banner icon="infinity" message={t('qibla.inaccurate')} />}
       <Text kind="caption" centred>
         {t('qibla.calibrate')}
       </Text>

@@ -9,6 +9,7 @@ import { Text } from './Text';
 
 export interface HeaderProps {
   title: string;
+  subtitle?: string;
   onBack?(): void;
   aside?: ReactNode;
 }

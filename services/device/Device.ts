@@ -16,6 +16,8 @@ export interface Device {
   locale(): DeviceLocale;
   isForeground(): boolean;
   onForegroundChange(listener: (foreground: boolean) => void): Unsubscribe;
+  /** Replaces the default action of Android's Back button with `listener`. */
+  interceptBack(listener: () => void): Unsubscribe;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
   /** Tells the system which way its own views run. Ours mirror at once, with no reload. */

@@ -1,5 +1,5 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { AppState, I18nManager, Linking } from 'react-native';
+import { AppState, BackHandler, I18nManager, Linking } from 'react-native';
 import { directionOf } from '@/domain/language';
 import type { Device } from './Device';
 import { readLocale } from './expoLocale';
@@ -13,6 +13,14 @@ export const expoDevice: Device = {
   onForegroundChange(listener) {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state !== 'inactive') listener(state === 'active');
+    });
+    return () => subscription.remove();
+  },
+
+  interceptBack(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
     });
     return () => subscription.remove();
   },

@@ -18,6 +18,8 @@ export interface LocationSource {
   locateQuietly(): Promise<Position | null>;
   /** Shows the prompt if it can still be shown, and tells whether location is allowed. */
   requestPermission(): Promise<boolean>;
+  /** Whether location is both permitted and switched on. Never prompts. */
+  isEnabled(): Promise<boolean>;
   /** Never prompts. */
   watchCompass(listener: (reading: CompassReading | CompassFailure) => void): Unsubscribe;
 }

@@ -47,6 +47,11 @@ export const expoLocationSource: LocationSource = {
       .then(({ granted }) => (granted ? findPosition(false) : null))
       .catch(() => null),
 
+  async isEnabled() {
+    const { granted } = await Location.getForegroundPermissionsAsync();
+    return granted && Location.hasServicesEnabledAsync();
+  },
+
   requestPermission,
   watchCompass,
 };

@@ -12,3 +12,11 @@ export const PARIS = createLocality('Paris', 48.8566, 2.3522, 'Europe/Paris', 'F
 export const REYKJAVIK = createLocality('Reykjavik', 64.1466, -21.9426, 'Atlantic/Reykjavik', 'IS');
 export const TORONTO = createLocality('Toronto', 43.6532, -79.3832, 'America/Toronto', 'CA');
 export const TROMSO = createLocality('Tromsø', 69.6492, 18.9553, 'Europe/Oslo', 'NO');
+export const KARACHI = createLocality('Karachi', 24.8607, 67.0011, 'Asia/Karachi', 'PK');
+export const READING = createLocality('Reading', 51.4543, -0.9781, 'Europe/London', 'GB');
+
+const KM_PER_DEGREE = 111.195;
+
+export function moveNorth(locality, distanceKm) {
+  return { ...locality, lat: locality.lat + distanceKm / KM_PER_DEGREE };
+}

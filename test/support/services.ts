@@ -2,7 +2,7 @@ import { getAppServices } from '@/services/appServices';
 import { createListeners } from '@/services/listeners';
 import { MemoryAlerts } from './memoryAlerts';
 import { createMemoryStorage } from './memoryStorage';
-import { buildStorageEntries } from './records';
+import { buildPlace, buildStorageEntries } from './records';
 
 /** London's Dhuhr on the default test date. */
 export const DHUHR = { id: 'prayer.dhuhr.2027-01-07', fireAt: Date.parse('2027-01-07T12:12Z') };
@@ -25,7 +25,8 @@ function createFakeClock(initialTime) {
   };
 }
 
-function createFakeDevice() {
+function createFakeDevice(initialZone) {
+  let zone = initialZone;
   const foregroundListeners = createListeners();
   let isForeground = true;
   return {
@@ -33,8 +34,12 @@ function createFakeDevice() {
       languageTags: ['en-GB'],
       clock24: true,
       firstWeekday: 1,
-      zone: 'Europe/London',
+      zone,
     })),
+    setZone(value) {
+      zone = value;
+    },
+    interceptBack: jest.fn(() => jest.fn()),
     isForeground: () => isForeground,
     onForegroundChange: foregroundListeners.add,
     setForeground(value) {
@@ -56,7 +61,7 @@ export function createFakeServices({ now = '2027-01-07T10:00Z', ...records } = {
     access: alerts.access,
     inbox: alerts.inbox,
     clock: createFakeClock(Date.parse(now)),
-    device: createFakeDevice(),
+    device: createFakeDevice(buildPlace(records.place).deviceZone),
     storage: createMemoryStorage(buildStorageEntries(records)),
     filePicker: { pickFile: jest.fn(async () => 'cancelled') },
     player: { play: jest.fn((playback) => jest.fn(playback.onEnd)) },
@@ -64,6 +69,7 @@ export function createFakeServices({ now = '2027-01-07T10:00Z', ...records } = {
       locate: jest.fn(async () => 'denied'),
       locateQuietly: jest.fn(async () => null),
       requestPermission: jest.fn(async () => false),
+      isEnabled: jest.fn(async () => false),
       watchCompass: jest.fn(() => jest.fn()),
     },
   };
