@@ -17,6 +17,8 @@ const Calculation = onDemand(() => import('@/screens/CalculationScreen'));
 const Language = onDemand(() => import('@/screens/LanguageScreen'));
 const About = onDemand(() => import('@/screens/AboutScreen'));
 const AdhkarReader = onDemand(() => import('@/screens/AdhkarReaderScreen'));
+const EverydayDuas = onDemand(() => import('@/screens/EverydayDuasScreen'));
+const Dua = onDemand(() => import('@/screens/DuaScreen'));
 const KhatmaForm = onDemand(() => import('@/screens/KhatmaFormScreen'));
 
 export const Screens = memo(function Screens({ settled }: { settled: boolean }): ReactNode {
@@ -35,6 +37,8 @@ export const Screens = memo(function Screens({ settled }: { settled: boolean }):
           <Stack.Screen name="Language" component={Language} />
           <Stack.Screen name="About" component={About} />
           <Stack.Screen name="AdhkarReader" component={AdhkarReader} />
+          <Stack.Screen name="EverydayDuas" component={EverydayDuas} />
+          <Stack.Screen name="Dua" component={Dua} />
           <Stack.Screen name="KhatmaForm" component={KhatmaForm} />
         </>
       ) : (
