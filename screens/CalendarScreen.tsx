@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { DayTimes } from '@/components/calendar/DayTimes';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { NotableDates } from '@/components/calendar/NotableDates';
@@ -7,49 +7,67 @@ import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useSetting } from '@/contexts/ServicesContext';
+import { SPACE } from '@/constants/layout';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { hijriOf } from '@/domain/calendar/hijri';
-import { type CivilDate, monthStart } from '@/domain/time/civilDate';
+import { monthStart } from '@/domain/time/civilDate';
+import { useCalendarName } from '@/hooks/useCalendarName';
+import { useHijriCalendar } from '@/hooks/useHijriCalendar';
+import { useSelectedDate } from '@/hooks/useSelectedDate';
+import { useTimesSource } from '@/hooks/useTimesSource';
 import { useToday } from '@/hooks/useToday';
 
 export default function CalendarScreen(): ReactNode {
-  const { t, ...words } = useLocalization();
+  const { t, fullDate, hijri } = useLocalization();
   const today = useToday();
-  const [picked, setPicked] = useState<CivilDate | null>(null);
-  const chosen = picked ?? today;
-  const hijri = hijriOf(chosen, useSetting('hijriOffset'));
+  const calendar = useHijriCalendar();
+  const calendarName = useCalendarName(calendar.country);
+  const [selectedDate, selectDate] = useSelectedDate(today);
+  const month = monthStart(selectedDate);
+  const hijriDate = calendar.getHijriDate(selectedDate);
+  const timesSource = useTimesSource(selectedDate);
   return (
     <Screen
       title={t('tabs.calendar')}
       aside={
-        chosen !== today && (
+        selectedDate !== today && (
           <IconButton
             tinted
             icon="calendar-today"
             label={t('common.today')}
-            onPress={() => setPicked(null)}
+            onPress={() => selectDate(today)}
           />
         )
       }
     >
-      <MonthGrid chosen={chosen} onChoose={setPicked} />
+      <MonthGrid
+        month={month}
+        selectedDate={selectedDate}
+        onMonthChange={(newMonth) => selectDate(newMonth === monthStart(today) ? today : newMonth)}
+        onSelect={selectDate}
+      />
       <View>
         <Text kind="label" centred>
-          {words.fullDate(chosen)}
+          {fullDate(selectedDate)}
         </Text>
-        {hijri && (
+        {hijriDate && (
           <Text kind="secondary" centred>
-            {words.hijri(hijri)}
+            {`${hijri(hijriDate)} (${calendarName})`}
           </Text>
         )}
       </View>
-      <DayTimes date={chosen} />
-      {hijri ? (
-        <NotableDates month={monthStart(chosen)} onChoose={setPicked} />
+      <View style={styles.times}>
+        <DayTimes date={selectedDate} />
+        <Text kind="caption" centred>
+          {timesSource}
+        </Text>
+      </View>
+      {hijriDate ? (
+        <NotableDates month={month} onSelect={selectDate} />
       ) : (
         <Banner message={t('calendar.noHijri')} />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ times: { gap: SPACE.sm } });

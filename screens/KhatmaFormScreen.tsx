@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { MonthGrid } from '@/components/calendar/MonthGrid';
+import { DatePicker } from '@/components/calendar/DatePicker';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -64,9 +64,9 @@ export default function KhatmaFormScreen({ navigation }: ScreenProps<'KhatmaForm
         </Row>
       </Section>
       {picking && (
-        <MonthGrid
-          chosen={draft.startDate}
-          onChoose={(startDate) => setDraft({ ...draft, startDate })}
+        <DatePicker
+          value={draft.startDate}
+          onChange={(startDate) => setDraft({ ...draft, startDate })}
         />
       )}
       <Segmented

@@ -1,36 +1,58 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { WorstObstacle } from '@/components/alerts/WorstObstacle';
+import { AlertIssueBanner } from '@/components/alerts/AlertIssueBanner';
+import { EidBoard } from '@/components/ramadan/EidBoard';
 import { FastBoard } from '@/components/ramadan/FastBoard';
 import { RamadanAlarms } from '@/components/ramadan/RamadanAlarms';
+import { RamadanDatesRow } from '@/components/ramadan/RamadanDatesRow';
 import { RamadanTimetable } from '@/components/ramadan/RamadanTimetable';
-import { HijriOffsetRow } from '@/components/settings/HijriOffsetRow';
+import { SightingBanner } from '@/components/ramadan/SightingBanner';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { useSetting } from '@/contexts/ServicesContext';
+import type { TabRoutes } from '@/constants/routes';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { ramadanFrom } from '@/domain/calendar/ramadan';
+import { getEid } from '@/domain/calendar/month';
+import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { useToday } from '@/hooks/useToday';
 
-export default function RamadanScreen(): ReactNode {
+export default function RamadanScreen({
+  route,
+}: BottomTabScreenProps<TabRoutes, 'ramadan'>): ReactNode {
   const { t } = useLocalization();
   const today = useToday();
-  const ramadan = ramadanFrom(today, useSetting('hijriOffset'));
-  return (
-    <Screen title={t('tabs.ramadan')}>
-      {ramadan ? (
-        <>
-          <FastBoard ramadan={ramadan} />
-          <WorstObstacle />
-          <RamadanAlarms />
-          <Section note={t('ramadan.offsetHelp')}>
-            <HijriOffsetRow />
-          </Section>
-          <RamadanTimetable {...ramadan} today={today} />
-        </>
-      ) : (
+  const calendar = useHijriCalendar();
+  const title = t('tabs.ramadan');
+  const ramadan = calendar.getRamadan(today);
+  if (!ramadan) {
+    return (
+      <Screen title={title}>
         <Notice icon="calendar-alert" body={t('calendar.noHijri')} />
-      )}
+      </Screen>
+    );
+  }
+
+  const eid = getEid(calendar, today);
+  if (eid) {
+    return (
+      <Screen title={title}>
+        <SightingBanner />
+        <EidBoard eid={eid} date={today} />
+        <RamadanDatesRow today={today} />
+        <RamadanAlarms />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={title} scrolls={false}>
+      {/* Each alert that opens the tab remounts the list, which then starts at the countdown. */}
+      <RamadanTimetable key={route.params?.openedAt} ramadan={ramadan} today={today}>
+        <SightingBanner />
+        <FastBoard ramadan={ramadan} today={today} />
+        <AlertIssueBanner />
+        <RamadanAlarms />
+        <RamadanDatesRow today={today} />
+      </RamadanTimetable>
     </Screen>
   );
 }

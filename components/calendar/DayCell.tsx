@@ -9,50 +9,58 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+/** Just under a seventh, so that rounding never wraps a week after six days. */
+export const CELL_WIDTH_PERCENT = 14.28;
+
 interface Props {
   day: CalendarDay;
   isToday: boolean;
-  chosen: boolean;
+  isSelected: boolean;
   onPress(date: CivilDate): void;
 }
 
 export const DayCell = memo(function DayCell({
   day: { date, hijri, occasion },
   isToday,
-  chosen,
+  isSelected,
   onPress,
 }: Props): ReactNode {
   const palette = usePalette();
-  const { t, ...words } = useLocalization();
-  const label = words.list([
+  const { t, list, fullDate, hijri: formatHijri } = useLocalization();
+  const label = list([
     isToday && t('common.today'),
-    words.fullDate(date),
-    hijri && words.hijri(hijri),
+    fullDate(date),
+    hijri && formatHijri(hijri),
     occasion && t(`calendar.occasions.${occasion}`),
   ]);
-  const ink = chosen ? palette.onPrimary : undefined;
+  const selectedColor = isSelected ? palette.onPrimary : undefined;
   return (
     <Touchable
       role="radio"
-      aria-checked={chosen}
+      aria-checked={isSelected}
       aria-label={label}
       onPress={() => onPress(date)}
       style={[
         styles.cell,
         occasion && { backgroundColor: palette.warningTint },
         isToday && { borderColor: palette.primary },
-        chosen && { backgroundColor: palette.primary },
+        isSelected && { backgroundColor: palette.primary },
       ]}
     >
-      <Text kind="label" centred color={ink} maxFontSizeMultiplier={1.4}>
+      <Text kind="label" centred color={selectedColor} maxFontSizeMultiplier={1.4}>
         {partsOf(date).day}
       </Text>
-      <Text kind="caption" centred color={ink ?? palette.primary} maxFontSizeMultiplier={1.4}>
+      <Text
+        kind="caption"
+        centred
+        color={selectedColor ?? palette.primary}
+        maxFontSizeMultiplier={1.4}
+      >
         {hijri?.day}
       </Text>
       {occasion && (
         <View style={styles.star}>
-          <Icon name="star" size={10} color={ink ?? palette.warning} />
+          <Icon name="star" size={10} color={selectedColor ?? palette.warning} />
         </View>
       )}
     </Touchable>
@@ -61,7 +69,7 @@ export const DayCell = memo(function DayCell({
 
 const styles = StyleSheet.create({
   cell: {
-    alignSelf: 'stretch',
+    width: `${CELL_WIDTH_PERCENT}%`,
     justifyContent: 'center',
     minWidth: 0,
     minHeight: 48,

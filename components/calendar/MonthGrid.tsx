@@ -1,73 +1,56 @@
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
-import { useSetting } from '@/contexts/ServicesContext';
-import { requiredContext } from '@/contexts/required';
-import { type CalendarDay, calendarMonth } from '@/domain/calendar/month';
-import { type CivilDate, monthStart } from '@/domain/time/civilDate';
+import { listMonthDays } from '@/domain/calendar/month';
+import { wrap } from '@/domain/range';
+import { type CivilDate, weekdayOf } from '@/domain/time/civilDate';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
+import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { useToday } from '@/hooks/useToday';
 import { Card } from '../ui/Card';
-import { DayCell } from './DayCell';
+import { CELL_WIDTH_PERCENT, DayCell } from './DayCell';
 import { MonthHeader } from './MonthHeader';
 
 interface Props {
-  /** The grid shows this day's month. Turning the month chooses its first day. */
-  chosen: CivilDate;
-  onChoose(date: CivilDate): void;
+  /** The first day of the visible month. */
+  month: CivilDate;
+  selectedDate: CivilDate;
+  onMonthChange(month: CivilDate): void;
+  onSelect(date: CivilDate): void;
 }
 
-const [GridContext, useGrid] = requiredContext<Props & { days: CalendarDay[]; today: CivilDate }>(
-  'A month',
-);
-
-function GridDay({ date }: { date?: DateData }): ReactNode {
-  const { days, today, chosen, onChoose } = useGrid();
-  const day = days.find((one) => one.date === date?.dateString);
-  return (
-    day && (
-      <DayCell
-        day={day}
-        isToday={day.date === today}
-        chosen={day.date === chosen}
-        onPress={onChoose}
-      />
-    )
-  );
-}
-
-const NoHeader = (): null => null;
-const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
-
-/** The library lays out the weeks. Its header does not mirror, and its today is the device's. */
-export function MonthGrid({ chosen, onChoose }: Props): ReactNode {
+export function MonthGrid({ month, selectedDate, onMonthChange, onSelect }: Props): ReactNode {
   const firstWeekday = useDeviceLocale('firstWeekday');
-  const hijriOffset = useSetting('hijriOffset');
+  const calendar = useHijriCalendar();
   const today = useToday();
-  const month = monthStart(chosen);
-  const days = useMemo(() => calendarMonth(month, hijriOffset), [month, hijriOffset]);
-  const weeks = useMemo(
-    // Keyed by month: if it turned the month itself, it would announce it in English.
-    () => (
-      <Calendar
-        key={month}
-        current={month}
-        firstDay={firstWeekday}
-        hideExtraDays
-        customHeader={NoHeader}
-        dayComponent={GridDay}
-        theme={THEME}
-      />
-    ),
-    [month, firstWeekday],
-  );
+  const days = useMemo(() => listMonthDays(calendar, month), [calendar, month]);
+  const emptyCellCount = wrap(weekdayOf(month) - firstWeekday, 7);
   return (
     <Card flush style={styles.card}>
-      <MonthHeader month={month} days={days} firstWeekday={firstWeekday} onTurn={onChoose} />
-      <GridContext value={{ days, today, chosen, onChoose }}>{weeks}</GridContext>
+      <MonthHeader
+        month={month}
+        days={days}
+        firstWeekday={firstWeekday}
+        onMonthChange={onMonthChange}
+      />
+      <View style={styles.days}>
+        <View style={{ width: `${emptyCellCount * CELL_WIDTH_PERCENT}%` }} />
+        {days.map((day, index) => (
+          // Keyed by index, so that a change of month updates the cells and does not remount them.
+          <DayCell
+            key={index}
+            day={day}
+            isToday={day.date === today}
+            isSelected={day.date === selectedDate}
+            onPress={onSelect}
+          />
+        ))}
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: SPACE.xs, paddingVertical: SPACE.sm } });
+const styles = StyleSheet.create({
+  card: { padding: SPACE.sm },
+  days: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
+});

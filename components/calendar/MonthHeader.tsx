@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { type CalendarDay, hijriMonthsIn } from '@/domain/calendar/month';
+import { type CalendarDay, listHijriMonths } from '@/domain/calendar/month';
 import { type CivilDate, monthStart } from '@/domain/time/civilDate';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -12,10 +12,10 @@ interface Props {
   month: CivilDate;
   days: CalendarDay[];
   firstWeekday: number;
-  onTurn(month: CivilDate): void;
+  onMonthChange(month: CivilDate): void;
 }
 
-export function MonthHeader({ month, days, firstWeekday, onTurn }: Props): ReactNode {
+export function MonthHeader({ month, days, firstWeekday, onMonthChange }: Props): ReactNode {
   const { t, weekdaysShort, ...words } = useLocalization();
   const { primary } = usePalette();
   const weekdays = [...weekdaysShort.slice(firstWeekday), ...weekdaysShort.slice(0, firstWeekday)];
@@ -26,21 +26,21 @@ export function MonthHeader({ month, days, firstWeekday, onTurn }: Props): React
           tinted
           icon="back"
           label={t('calendar.previous')}
-          onPress={() => onTurn(monthStart(month, -1))}
+          onPress={() => onMonthChange(monthStart(month, -1))}
         />
         <View aria-live="polite" style={styles.fill}>
           <Text kind="heading" role="heading" aria-level={2} centred maxFontSizeMultiplier={1.4}>
             {words.month(month)}
           </Text>
           <Text kind="caption" centred color={primary}>
-            {hijriMonthsIn(days).map(words.hijriMonth).join(' – ')}
+            {listHijriMonths(days).map(words.hijriMonth).join(' – ')}
           </Text>
         </View>
         <IconButton
           tinted
           icon="onward"
           label={t('calendar.next')}
-          onPress={() => onTurn(monthStart(month, 1))}
+          onPress={() => onMonthChange(monthStart(month, 1))}
         />
       </View>
       <View aria-hidden style={styles.row}>
@@ -58,7 +58,6 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: 5,
     paddingVertical: SPACE.xs,
   },
   fill: { flex: 1 },

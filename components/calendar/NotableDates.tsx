@@ -1,33 +1,31 @@
-import type { ReactNode } from 'react';
-import { useSetting } from '@/contexts/ServicesContext';
+import { memo, type ReactNode } from 'react';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { calendarMonth } from '@/domain/calendar/month';
+import { listMonthDays } from '@/domain/calendar/month';
 import type { CivilDate } from '@/domain/time/civilDate';
+import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
-export function NotableDates({
-  month,
-  onChoose,
-}: {
+interface Props {
   month: CivilDate;
-  onChoose(date: CivilDate): void;
-}): ReactNode {
-  const { t, ...words } = useLocalization();
-  const rows = calendarMonth(month, useSetting('hijriOffset')).flatMap(
-    ({ date, hijri, occasion }) =>
-      hijri && occasion ? (
-        <Row
-          key={date}
-          icon="star"
-          title={t(`calendar.occasions.${occasion}`)}
-          subtitle={`${words.hijri(hijri)} · ${words.shortDate(date)}`}
-          onPress={() => onChoose(date)}
-        />
-      ) : (
-        []
-      ),
+  onSelect(date: CivilDate): void;
+}
+
+export const NotableDates = memo(function NotableDates({ month, onSelect }: Props): ReactNode {
+  const { t, hijri: formatHijri, shortDate } = useLocalization();
+  const rows = listMonthDays(useHijriCalendar(), month).flatMap(({ date, hijri, occasion }) =>
+    hijri && occasion ? (
+      <Row
+        key={date}
+        icon="star"
+        title={t(`calendar.occasions.${occasion}`)}
+        subtitle={`${formatHijri(hijri)} (${shortDate(date)})`}
+        onPress={() => onSelect(date)}
+      />
+    ) : (
+      []
+    ),
   );
   if (rows.length > 0) return <Section title={t('calendar.notable')}>{rows}</Section>;
   return (
@@ -35,4 +33,4 @@ export function NotableDates({
       {t('calendar.noneNotable')}
     </Text>
   );
-}
+});

@@ -1,90 +1,92 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '@/constants/layout';
+import { SPACE } from '@/constants/layout';
 import { BOARD } from '@/constants/palette';
-import { useSetting } from '@/contexts/ServicesContext';
-import { usePlace } from '@/contexts/PlaceContext';
-import { usePalette } from '@/contexts/ThemeContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { nextFastTime } from '@/domain/calendar/fast';
-import type { Ramadan } from '@/domain/calendar/ramadan';
-import { daysBetween } from '@/domain/time/civilDate';
-import { usePrayerSchedule } from '@/hooks/usePrayerSchedule';
-import { Countdown } from '../clock/Countdown';
-import { Led } from '../clock/Led';
+import { usePlace } from '@/contexts/PlaceContext';
+import { useWindowMetrics } from '@/contexts/WindowContext';
+import { getFastTime, getNextFastTime, listFastTimeNames } from '@/domain/calendar/fast';
+import type { Ramadan } from '@/domain/calendar/hijriCalendar';
+import { isEstimated } from '@/domain/prayer/timetable';
+import { type CivilDate, daysBetween } from '@/domain/time/civilDate';
+import { useHijriCalendar } from '@/hooks/useHijriCalendar';
+import { useNow } from '@/hooks/useNow';
+import { useTimesSource } from '@/hooks/useTimesSource';
 import { LedTime } from '../clock/LedTime';
-import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { Board } from './Board';
+import { FastCountdown } from './FastCountdown';
+import { formatRelativeDate } from './formatRelativeDate';
 
-const MEALS = [
-  ['suhoor', 'fajr'],
-  ['iftar', 'maghrib'],
-] as const;
+const TIME_SIZE = 22;
+/** The largest size at which an estimated 12-hour time fits a 320 pt screen. */
+const MAX_TIME_SIZE = 46;
 
-export function FastBoard({ ramadan }: { ramadan: Ramadan }): ReactNode {
-  const { t, fullDate, duration, list } = useLocalization();
-  const { board } = usePalette();
-  const { timetable } = usePlace();
-  const { now, today } = usePrayerSchedule();
-  const next = nextFastTime(timetable, now, useSetting('hijriOffset'));
-  const daysAway = daysBetween(today, ramadan.start);
+export function FastBoard({ ramadan, today }: { ramadan: Ramadan; today: CivilDate }): ReactNode {
+  const localization = useLocalization();
+  const { t, fullDate } = localization;
+  const { fontScale } = useWindowMetrics();
+  const { place, timetable } = usePlace();
+  const calendar = useHijriCalendar();
+  const next = getNextFastTime(timetable, calendar, useNow());
   const date = next?.date ?? today;
-  const goal = t(next?.prayer === 'fajr' ? 'ramadan.toSuhoor' : 'ramadan.toIftar');
+  const timesSource = useTimesSource(date);
+
+  const daysUntilStart = daysBetween(today, ramadan.start);
+  const startKey = calendar.getAnnouncement(ramadan.year) ? 'startsAnnounced' : 'starts';
+  const heading =
+    daysUntilStart > 0
+      ? {
+          title: t('ramadan.until', { count: daysUntilStart }),
+          subtitle: t(`ramadan.${startKey}`, { date: fullDate(ramadan.start) }),
+        }
+      : { title: t('ramadan.day', { day: 1 - daysUntilStart }), subtitle: fullDate(today) };
+  const times = listFastTimeNames(place.country).map((name) => ({
+    name,
+    ...getFastTime(timetable.day(date), name),
+  }));
+  const timeSize = Math.min(TIME_SIZE * fontScale, MAX_TIME_SIZE);
 
   return (
-    <Card style={[styles.board, { backgroundColor: board }]}>
-      <View style={styles.block}>
-        <Text kind="heading" centred color={BOARD.hijri}>
-          {daysAway > 0
-            ? t('ramadan.until', { count: daysAway })
-            : t('ramadan.day', { day: 1 - daysAway })}
-        </Text>
-        <Text kind="secondary" centred color={BOARD.secondary}>
-          {daysAway > 0 ? t('ramadan.starts', { date: fullDate(ramadan.start) }) : fullDate(today)}
-        </Text>
-      </View>
-      {next && (
-        <View
-          accessible
-          role="timer"
-          aria-label={list([goal, duration(next.at - now)])}
-          style={styles.block}
-        >
-          <Countdown to={next.at}>
-            {(digits) => <Led digits={digits} size={42} color={BOARD.next} />}
-          </Countdown>
-          <Text kind="secondary" centred color={BOARD.next}>
-            {goal}
-          </Text>
-        </View>
-      )}
-      <View style={styles.meals}>
-        {MEALS.map(([meal, prayer]) => (
-          <View key={meal} style={styles.block}>
+    <Board {...heading}>
+      {next && <FastCountdown target={next} />}
+      <Text kind="caption" centred color={BOARD.secondary} style={styles.date}>
+        {formatRelativeDate(localization, date, today)}
+      </Text>
+      <View style={styles.times}>
+        {times.map((time) => (
+          <View key={time.name} style={styles.column}>
             <Text kind="label" centred color={BOARD.text}>
-              {t(`ramadan.${meal}`)}
+              {t(`ramadan.${time.name}`)}
             </Text>
-            <LedTime at={timetable.day(date)[prayer].at} size={24} color={BOARD.prayer} />
-            <Text kind="caption" centred color={BOARD.secondary}>
-              {t(date > today ? 'common.tomorrow' : 'common.today')}
-            </Text>
+            <View style={styles.time}>
+              {isEstimated(time) && <Text color={BOARD.prayer}>≈</Text>}
+              <LedTime at={time.at} size={timeSize} color={BOARD.prayer} />
+            </View>
           </View>
         ))}
       </View>
-    </Card>
+      {times.some(isEstimated) && (
+        <Text kind="caption" centred color={BOARD.secondary}>
+          {`≈ ${t('home.estimated')}`}
+        </Text>
+      )}
+      <Text kind="caption" centred color={BOARD.secondary}>
+        {timesSource}
+      </Text>
+    </Board>
   );
 }
 
 const styles = StyleSheet.create({
-  board: { gap: SPACE.lg, borderWidth: 2, borderColor: BOARD.gold, borderRadius: RADIUS.lg },
-  block: { alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
-  meals: {
+  date: { marginTop: SPACE.sm, paddingTop: SPACE.md, borderTopWidth: 1, borderColor: BOARD.rule },
+  times: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-around',
     gap: SPACE.md,
-    paddingTop: SPACE.md,
-    borderTopWidth: 1,
-    borderColor: BOARD.rule,
+    paddingBottom: SPACE.sm,
   },
+  column: { alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
+  time: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });

@@ -3,6 +3,7 @@ import { useServices, useRecord } from '@/contexts/ServicesContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { type RamadanAlarm, SUHOOR_MINUTES } from '@/domain/alerts/preferences';
 import { updateRamadanAlarm } from '@/services/actions/alerts';
+import { WakeMeRow } from '../alerts/WakeMeRow';
 import { Section } from '../ui/Section';
 import { StepperRow } from '../ui/StepperRow';
 import { SwitchRow } from '../ui/SwitchRow';
@@ -11,14 +12,15 @@ export function RamadanAlarms(): ReactNode {
   const { t } = useLocalization();
   const { store } = useServices();
   const alarm = useRecord('ramadanAlarm');
-  const change = (changes: Partial<RamadanAlarm>): void => void updateRamadanAlarm(store, changes);
+  const updateAlarm = (changes: Partial<RamadanAlarm>): void =>
+    void updateRamadanAlarm(store, changes);
   return (
     <Section title={t('ramadan.alarms')} note={t('ramadan.alarmsHelp')}>
       <SwitchRow
         icon="alarm"
         title={t('ramadan.suhoorAlarm')}
         on={alarm.suhoorEnabled}
-        onChange={(suhoorEnabled) => change({ suhoorEnabled })}
+        onChange={(suhoorEnabled) => updateAlarm({ suhoorEnabled })}
       />
       {alarm.suhoorEnabled && (
         <StepperRow
@@ -26,7 +28,13 @@ export function RamadanAlarms(): ReactNode {
           title={t('ramadan.minutesBefore')}
           value={alarm.suhoorMinutesBefore}
           range={SUHOOR_MINUTES}
-          onChange={(suhoorMinutesBefore) => change({ suhoorMinutesBefore })}
+          onChange={(suhoorMinutesBefore) => updateAlarm({ suhoorMinutesBefore })}
+        />
+      )}
+      {alarm.suhoorEnabled && (
+        <WakeMeRow
+          on={alarm.suhoorWakeMe}
+          onChange={(suhoorWakeMe) => updateAlarm({ suhoorWakeMe })}
         />
       )}
       <SwitchRow
@@ -34,7 +42,7 @@ export function RamadanAlarms(): ReactNode {
         title={t('ramadan.iftarAlarm')}
         subtitle={t('ramadan.atMaghrib')}
         on={alarm.iftarEnabled}
-        onChange={(iftarEnabled) => change({ iftarEnabled })}
+        onChange={(iftarEnabled) => updateAlarm({ iftarEnabled })}
       />
     </Section>
   );

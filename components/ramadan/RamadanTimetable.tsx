@@ -1,79 +1,80 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '@/constants/layout';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { CONTENT, RADIUS, SPACE } from '@/constants/layout';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { usePlace } from '@/contexts/PlaceContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useLocalization } from '@/contexts/LocalizationContext';
-import type { Ramadan } from '@/domain/calendar/ramadan';
+import { listFastTimeNames } from '@/domain/calendar/fast';
+import type { Ramadan } from '@/domain/calendar/hijriCalendar';
 import { type CivilDate, daysFrom } from '@/domain/time/civilDate';
-import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
+import { useHijriCalendar } from '@/hooks/useHijriCalendar';
+import { SectionTitle } from '../ui/SectionTitle';
+import { TimetableDay } from './TimetableDay';
+import { TimetableRow } from './TimetableRow';
 
-function Cells({ cells, strong }: { cells: string[]; strong: boolean }): ReactNode {
-  const { text } = usePalette();
+interface Props extends PropsWithChildren {
+  ramadan: Ramadan;
+  today: CivilDate;
+}
+
+function ColumnHeader(): ReactElement {
+  const { t } = useLocalization();
+  const { ground, tint } = usePalette();
+  const names = listFastTimeNames(usePlace().place.country);
   return (
-    <View style={styles.cells}>
-      {cells.map((cell, column) => (
-        <Text
-          key={column}
-          kind="secondary"
-          color={text}
-          centred={column > 0}
-          maxFontSizeMultiplier={1.5}
-          style={[column > 0 ? styles.time : styles.day, strong && styles.strong]}
-        >
-          {cell}
-        </Text>
-      ))}
+    <View aria-hidden style={{ backgroundColor: ground }}>
+      <TimetableRow
+        title={t('ramadan.dayColumn')}
+        cells={names.map((name) => t(`ramadan.${name}`))}
+        isBold
+        style={[styles.columnHeader, { backgroundColor: tint }]}
+      />
     </View>
   );
 }
 
-/** Always 30 rows: where the moon is not seen, a 29-day month is completed. */
-export const RamadanTimetable = memo(function RamadanTimetable({
-  year,
-  start,
-  days,
-  today,
-}: Ramadan & { today: CivilDate }): ReactNode {
-  const { t, shortDate, prayerTime, list } = useLocalization();
-  const { tint } = usePalette();
-  const { timetable } = usePlace();
-  const heads = [t('ramadan.dayColumn'), t('ramadan.suhoor'), t('ramadan.iftar')];
+/**
+ * A scrolling list of `children` followed by the timetable. It has 30 rows unless 29 days were
+ * announced. The rows start off screen, so they are mounted in small batches after the first frame.
+ */
+export function RamadanTimetable({ ramadan, today, children }: Props): ReactNode {
+  const { t } = useLocalization();
+  const rowCount = useHijriCalendar().getAnnouncement(ramadan.year)?.dayCount ?? 30;
   return (
-    <Section title={t('ramadan.timetable', { year })}>
-      <View aria-hidden style={styles.row}>
-        <Cells cells={heads} strong />
-      </View>
-      {daysFrom(start, 30).map((date, index) => {
-        const { fajr, maghrib } = timetable.day(date);
-        const cells = [
-          `${index + 1} · ${shortDate(date)}`,
-          prayerTime(fajr, timetable.zone),
-          prayerTime(maghrib, timetable.zone),
-        ];
-        const proviso = index >= days && t('ramadan.thirtieth');
-        return (
-          <View
-            key={date}
-            accessible
-            role="group"
-            aria-label={list([...cells.map((cell, column) => `${heads[column]} ${cell}`), proviso])}
-            style={[styles.row, date === today && { backgroundColor: tint }]}
-          >
-            <Cells cells={cells} strong={date === today} />
-            {proviso && <Text kind="caption">{proviso}</Text>}
-          </View>
-        );
-      })}
-    </Section>
+    <SectionList
+      sections={[{ data: daysFrom(ramadan.start, rowCount) }]}
+      stickySectionHeadersEnabled
+      initialNumToRender={1}
+      maxToRenderPerBatch={6}
+      contentContainerStyle={styles.content}
+      ListHeaderComponentStyle={styles.listHeader}
+      ListHeaderComponent={
+        <>
+          {children}
+          <SectionTitle title={t('ramadan.timetable', { year: ramadan.year })} />
+        </>
+      }
+      renderSectionHeader={() => <ColumnHeader />}
+      renderItem={({ item: date, index }) => (
+        <TimetableDay
+          date={date}
+          dayNumber={index + 1}
+          isToday={date === today}
+          isConditional={index >= ramadan.dayCount}
+          isLast={index === rowCount - 1}
+        />
+      )}
+    />
   );
-});
+}
 
 const styles = StyleSheet.create({
-  row: { gap: SPACE.xs, padding: SPACE.md },
-  cells: { flexDirection: 'row', alignItems: 'center' },
-  day: { flex: 1.2 },
-  time: { flex: 1, fontVariant: ['tabular-nums'] },
-  strong: { fontWeight: '700' },
+  content: { ...CONTENT, gap: 0 },
+  listHeader: { gap: SPACE.lg, paddingBottom: SPACE.sm },
+  columnHeader: {
+    paddingVertical: SPACE.md,
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.md,
+    borderTopRightRadius: RADIUS.md,
+  },
 });

@@ -16,6 +16,8 @@ import { getNearestMonthIndex, getUmmAlQuraStart } from './ummAlQura';
 
 export type HijriSettings = Pick<Settings, 'hijriCalendar' | 'hijriOffset'>;
 
+type SightingCountry = keyof typeof MONTH_SHIFTS;
+
 export interface Ramadan {
   year: number;
   start: CivilDate;
@@ -31,7 +33,7 @@ export interface RamadanAnnouncement extends Omit<Ramadan, 'dayCount'> {
 /** Its getters return null where Intl has no Umm al-Qura calendar. */
 export interface HijriCalendar {
   /** The country whose expected months apply; null for Umm al-Qura. */
-  country: string | null;
+  country: SightingCountry | null;
   getHijriDate(date: CivilDate): HijriDate | null;
   isRamadan(date: CivilDate): boolean;
   /** Returns the Ramadan that contains `date`, or else the next one. */
@@ -39,15 +41,24 @@ export interface HijriCalendar {
   getAnnouncement(year: number): RamadanAnnouncement | undefined;
 }
 
-function getExpectedStart(country: string | null, monthIndex: MonthIndex): CivilDate | null {
+/** Returns `country` if it has expected months of its own, and otherwise null. */
+export function getSightingCountry(country: string | null): SightingCountry | null {
+  return country !== null && country in MONTH_SHIFTS ? (country as SightingCountry) : null;
+}
+
+function getExpectedStart(
+  country: SightingCountry | null,
+  monthIndex: MonthIndex,
+): CivilDate | null {
   const start = getUmmAlQuraStart(monthIndex);
-  const shifts = country && MONTH_SHIFTS[country];
-  if (!start || !shifts) return start;
+  if (!start || !country) return start;
 
   const nearestIndex = clamp(monthIndex, SHIFTED_MONTHS);
   if (nearestIndex === monthIndex) {
-    return addDays(start, Number(shifts[monthIndex - SHIFTED_MONTHS.min]) - ZERO_SHIFT_DIGIT);
+    const digit = MONTH_SHIFTS[country][monthIndex - SHIFTED_MONTHS.min];
+    return addDays(start, Number(digit) - ZERO_SHIFT_DIGIT);
   }
+  // Beyond the table, months return to Umm al-Qura as soon as their lengths allow.
   const nearestStart = getExpectedStart(country, nearestIndex);
   return (
     nearestStart &&
@@ -71,8 +82,7 @@ export function createHijriCalendar(
   { hijriCalendar, hijriOffset }: HijriSettings,
   announcements: readonly RamadanAnnouncement[],
 ): HijriCalendar {
-  const hasShifts = placeCountry !== null && placeCountry in MONTH_SHIFTS;
-  const country = hasShifts && hijriCalendar !== 'UmmAlQura' ? placeCountry : null;
+  const country = hijriCalendar === 'UmmAlQura' ? null : getSightingCountry(placeCountry);
   const announcedStarts = announcements.flatMap(listAnnouncedStarts);
 
   const getStart = memoize((monthIndex: MonthIndex): CivilDate | null => {

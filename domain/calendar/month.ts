@@ -1,5 +1,6 @@
 import { type CivilDate, daysBetween, daysFrom, monthStart } from '../time/civilDate';
-import { type HijriDate, hijriOf } from './hijri';
+import type { HijriDate } from './hijri';
+import type { HijriCalendar } from './hijriCalendar';
 
 const OCCASIONS = [
   { id: 'newYear', month: 1, day: 1 },
@@ -14,27 +15,34 @@ const OCCASIONS = [
 
 export type Occasion = (typeof OCCASIONS)[number]['id'];
 
+export type Eid = Extract<Occasion, 'fitr' | 'adha'>;
+
 export interface CalendarDay {
   date: CivilDate;
   hijri: HijriDate | null;
   occasion: Occasion | undefined;
 }
 
-export function calendarDay(date: CivilDate, hijriOffset: number): CalendarDay {
-  const hijri = hijriOf(date, hijriOffset);
+export function getCalendarDay(calendar: HijriCalendar, date: CivilDate): CalendarDay {
+  const hijri = calendar.getHijriDate(date);
   const occasion = OCCASIONS.find(({ month, day }) => month === hijri?.month && day === hijri.day);
   return { date, hijri, occasion: occasion?.id };
 }
 
-/** The days of the Gregorian month that `date` lies in. */
-export function calendarMonth(date: CivilDate, hijriOffset: number): CalendarDay[] {
-  const first = monthStart(date);
-  const length = daysBetween(first, monthStart(date, 1));
-  return daysFrom(first, length).map((day) => calendarDay(day, hijriOffset));
+export function getEid(calendar: HijriCalendar, date: CivilDate): Eid | null {
+  const { occasion } = getCalendarDay(calendar, date);
+  return occasion === 'fitr' || occasion === 'adha' ? occasion : null;
 }
 
-/** One date from each Hijri month that the days touch. There can be three. */
-export function hijriMonthsIn(days: readonly CalendarDay[]): HijriDate[] {
+/** Lists the days of the Gregorian month that contains `date`. */
+export function listMonthDays(calendar: HijriCalendar, date: CivilDate): CalendarDay[] {
+  const firstDate = monthStart(date);
+  const dayCount = daysBetween(firstDate, monthStart(date, 1));
+  return daysFrom(firstDate, dayCount).map((day) => getCalendarDay(calendar, day));
+}
+
+/** Returns one date from each Hijri month that `days` overlap, which can be three. */
+export function listHijriMonths(days: readonly CalendarDay[]): HijriDate[] {
   return days.flatMap(({ hijri }, index) =>
     hijri && (index === 0 || hijri.day === 1) ? hijri : [],
   );

@@ -1,31 +1,45 @@
 import { addDays, type CivilDate } from '../time/civilDate';
-import { hijriOf } from './hijri';
+import { getMonthIndex, hijriOf, RAMADAN, SHAWWAL } from './hijri';
+import { createHijriCalendar, type HijriCalendar, type Ramadan } from './hijriCalendar';
+import { getNearestMonthIndex, getUmmAlQuraStart } from './ummAlQura';
 
-const RAMADAN = 9;
-const MEAN_MONTH_DAYS = 29.53;
+/** Days after the Umm al-Qura start. It covers every country's shift combined with every offset. */
+export const START_SHIFT = { min: -3, max: 4 } as const;
 
-export interface Ramadan {
-  year: number;
-  start: CivilDate;
-  days: 29 | 30;
+const ALARM_OFFER_DAYS = 7;
+
+const ummAlQura = createHijriCalendar(null, { hijriCalendar: 'UmmAlQura', hijriOffset: 0 }, []);
+
+export interface EditableRamadan extends Ramadan {
+  ummAlQuraStart: CivilDate;
 }
 
 export function isRamadan(date: CivilDate, offset: number): boolean {
   return hijriOf(date, offset)?.month === RAMADAN;
 }
 
-/** The Ramadan that `date` lies in, or else the coming one. */
-export function ramadanFrom(date: CivilDate, offset: number): Ramadan | null {
-  const today = hijriOf(date, offset);
-  if (!today) return null;
-  const monthsAway = (RAMADAN - today.month + 12) % 12;
-  const midMonth = addDays(date, Math.round(monthsAway * MEAN_MONTH_DAYS) + 15 - today.day);
-  const then = hijriOf(midMonth, offset);
-  if (!then) return null;
-  const start = addDays(midMonth, 1 - then.day);
-  return { year: then.year, start, days: isRamadan(addDays(start, 29), offset) ? 30 : 29 };
+export function isUmmAlQuraRamadan(date: CivilDate): boolean {
+  return ummAlQura.isRamadan(date);
 }
 
-export function isUmmAlQuraRamadan(date: CivilDate): boolean {
-  return isRamadan(date, 0);
+/**
+ * A Ramadan stays editable until mid-Shawwal, so that a wrong answer about its end can be corrected.
+ * The year does not depend on `calendar`, so an edit never changes which Ramadan is being edited.
+ */
+export function getEditableRamadan(
+  calendar: HijriCalendar,
+  today: CivilDate,
+): EditableRamadan | null {
+  const year = Math.ceil((getNearestMonthIndex(today) - getMonthIndex(0, SHAWWAL)) / 12);
+  const ummAlQuraStart = getUmmAlQuraStart(getMonthIndex(year, RAMADAN));
+  if (!ummAlQuraStart) return null;
+  const ramadan = calendar.getRamadan(ummAlQuraStart);
+  return ramadan && { ...ramadan, ummAlQuraStart };
+}
+
+/** Returns the id of that year's offer in the week before Ramadan, and otherwise null. */
+export function getAlarmOfferId(calendar: HijriCalendar, today: CivilDate): string | null {
+  const nextWeek = calendar.getHijriDate(addDays(today, ALARM_OFFER_DAYS));
+  if (nextWeek?.month !== RAMADAN || nextWeek.day > ALARM_OFFER_DAYS) return null;
+  return `ramadanAlarms.${nextWeek.year}`;
 }

@@ -4,16 +4,10 @@ import type { HijriCalendar, RamadanAnnouncement } from './hijriCalendar';
 
 const SIGHTING_DAY = 29;
 
-export interface SightingAnswer {
-  /** The first day of the new month. */
-  date: CivilDate;
-  announcement: RamadanAnnouncement;
-}
-
 export interface SightingQuestion {
   /** Whether it asks for the first day of Ramadan or the day of Eid. */
   kind: 'ramadan' | 'eid';
-  answers: SightingAnswer[];
+  answers: RamadanAnnouncement[];
 }
 
 /** Returns the unanswered question for the evening of `date`: 29 Sha'ban or 29 Ramadan. */
@@ -28,17 +22,11 @@ export function getSightingQuestion(
   const monthStart = addDays(date, 1 - SIGHTING_DAY);
 
   if (month === SHABAN && !announcement) {
-    const answers = MONTH_LENGTHS.map((dayCount) => {
-      const start = addDays(monthStart, dayCount);
-      return { date: start, announcement: { year, start, dayCount: null } };
-    });
-    return { kind: 'ramadan', answers };
+    const starts = MONTH_LENGTHS.map((dayCount) => addDays(monthStart, dayCount));
+    return { kind: 'ramadan', answers: starts.map((start) => ({ year, start, dayCount: null })) };
   }
   if (month === RAMADAN && !announcement?.dayCount) {
-    const answers = MONTH_LENGTHS.map((dayCount) => ({
-      date: addDays(monthStart, dayCount),
-      announcement: { year, start: monthStart, dayCount },
-    }));
+    const answers = MONTH_LENGTHS.map((dayCount) => ({ year, start: monthStart, dayCount }));
     return { kind: 'eid', answers };
   }
   return null;

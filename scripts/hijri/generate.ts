@@ -24,7 +24,7 @@ export const SHIFTED_MONTHS = { min: ${months.min}, max: ${months.max} } as cons
 export const ZERO_SHIFT_DIGIT = ${ZERO_SHIFT_DIGIT};
 
 /** One digit per month: \`ZERO_SHIFT_DIGIT\` plus the days by which it starts after Umm al-Qura. */
-export const MONTH_SHIFTS: Partial<Record<string, string>> = {
+export const MONTH_SHIFTS = {
 ${rows.join('\n')}
 };
 `,

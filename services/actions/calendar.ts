@@ -1,5 +1,7 @@
 import type { RamadanAnnouncement } from '@/domain/calendar/hijriCalendar';
 import type { RecordStore } from '../store/recordStore';
+import { updateRamadanAlarm } from './alerts';
+import { dismissOffer } from './settings';
 
 function listOtherAnnouncements(store: RecordStore, year: number): RamadanAnnouncement[] {
   return store.get('ramadanAnnouncements').filter((announcement) => announcement.year !== year);
@@ -16,4 +18,11 @@ export function setRamadanAnnouncement(
 
 export function removeRamadanAnnouncement(store: RecordStore, year: number): Promise<void> {
   return store.set({ ramadanAnnouncements: listOtherAnnouncements(store, year) });
+}
+
+export async function acceptAlarmOffer(store: RecordStore, offerId: string): Promise<void> {
+  await Promise.all([
+    updateRamadanAlarm(store, { suhoorEnabled: true, iftarEnabled: true }),
+    dismissOffer(store, offerId),
+  ]);
 }

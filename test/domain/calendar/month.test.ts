@@ -1,9 +1,10 @@
-import { calendarMonth, hijriMonthsIn } from '@/domain/calendar/month';
+import { listHijriMonths, listMonthDays } from '@/domain/calendar/month';
 import { monthStart } from '@/domain/time/civilDate';
+import { buildCalendar } from './buildCalendar';
 
 test('marks the eight notable dates of 2027', () => {
   const days = Array.from({ length: 12 }, (_, index) =>
-    calendarMonth(monthStart('2027-01-01', index), 0),
+    listMonthDays(buildCalendar(), monthStart('2027-01-01', index)),
   ).flat();
   expect(days.filter((day) => day.occasion).map((day) => `${day.date} ${day.occasion}`)).toEqual([
     '2027-02-08 ramadan',
@@ -18,9 +19,11 @@ test('marks the eight notable dates of 2027', () => {
 });
 
 test('February of a leap year has 29 days', () => {
-  expect(calendarMonth('2028-02-10', 0)).toHaveLength(29);
+  expect(listMonthDays(buildCalendar(), '2028-02-10')).toHaveLength(29);
 });
 
 test('lists each Hijri month that a Gregorian month spans', () => {
-  expect(hijriMonthsIn(calendarMonth('2027-03-01', 0)).map(({ month }) => month)).toEqual([9, 10]);
+  expect(
+    listHijriMonths(listMonthDays(buildCalendar(), '2027-03-01')).map(({ month }) => month),
+  ).toEqual([9, 10]);
 });
