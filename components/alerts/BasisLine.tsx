@@ -3,6 +3,7 @@ import { usePlace } from '@/contexts/PlaceContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import type { PrayerTime } from '@/domain/prayer/timetable';
 import { MINUTE } from '@/domain/time/instant';
+import { useHighLatRuleName } from '@/hooks/useChoiceName';
 import { Text } from '../ui/Text';
 
 /** Says what set a time. */
@@ -10,7 +11,7 @@ export function BasisLine({ time }: { time: PrayerTime }): ReactNode {
   const { t, signed } = useLocalization();
   const { timetable } = usePlace();
   const method = t(`methods.${timetable.methodId}`);
-  const rule = timetable.method.seasonal ? method : t(`calculation.${timetable.highLatRule}`);
+  const rule = useHighLatRuleName();
   const minutes = (time.at - time.calculatedAt) / MINUTE;
   return (
     <Text kind="secondary">

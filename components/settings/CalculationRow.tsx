@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { CalculationTopic } from '@/constants/routes';
 import { useSetting } from '@/contexts/ServicesContext';
-import { usePlace } from '@/contexts/PlaceContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { useCalculationChoices } from '@/hooks/useCalculationChoices';
+import { useChoiceName, useHighLatRuleName } from '@/hooks/useChoiceName';
 import { Row } from '../ui/Row';
 
 const ICONS = {
@@ -16,15 +15,19 @@ const ICONS = {
 export function CalculationRow({ topic }: { topic: CalculationTopic }): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocalization();
-  const { nameOf } = useCalculationChoices(topic);
-  const { method, methodId } = usePlace().timetable;
+  const getChoiceName = useChoiceName(topic);
+  const ruleName = useHighLatRuleName();
   const choice = useSetting(topic);
   return (
     <Row
       icon={ICONS[topic]}
       title={t(`calculation.${topic}`)}
-      subtitle={nameOf(topic === 'highLatRule' && method.seasonal ? methodId : choice)}
-      onPress={() => navigation.navigate('Calculation', { topic })}
+      subtitle={topic === 'highLatRule' ? ruleName : getChoiceName(choice)}
+      onPress={() =>
+        topic === 'method'
+          ? navigation.navigate('Method')
+          : navigation.navigate('Calculation', { topic })
+      }
     />
   );
 }
