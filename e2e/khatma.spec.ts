@@ -53,6 +53,17 @@ test('a completed plan shows a congratulation and a history entry', async ({ pag
   await expect(getVisibleText(page, 'Completed on 7 January 2027')).toBeVisible();
 });
 
+// The congratulation replaces the card, so another button moves under the second tap.
+for (const y of [4, 26, 48]) {
+  test(`a double tap ${y} px into Mark today done is one action`, async ({ page }) => {
+    await createKhatmaPlan(page, '1');
+    await launchApp(page, { now: '2027-01-09T15:00:00Z' });
+    await openTab(page, 'khatma');
+    await getButton(page, 'Mark today done').dblclick({ position: { x: 150, y }, delay: 60 });
+    await expect(getVisibleText(page, 'Congratulations')).toBeVisible();
+  });
+}
+
 test('deleting a plan requires confirmation', async ({ page }) => {
   await createKhatmaPlan(page, '30');
   await getButton(page, 'Delete plan').click();

@@ -1,20 +1,18 @@
-import { useEffect, useSyncExternalStore } from 'react';
-import { useServices, useRecord } from '@/contexts/ServicesContext';
-import type { Khatma } from '@/domain/khatma/khatma';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useRecord, useServices } from '@/contexts/ServicesContext';
+import { deriveProgress, type Khatma } from '@/domain/khatma/khatma';
 
-const NAMES = ['khatmaPlans', 'khatmaLogs'] as const;
+const RECORD_NAMES = ['khatmaPlans', 'khatmaLogs'] as const;
 
-/** Null until read. These records grow for years, so the app's start does not read them. */
-export function useKhatma(): [Khatma | null, (change: (khatma: Khatma) => Khatma) => void] {
+/** Returns null until loaded. These records grow for years, so they are not loaded at startup. */
+export function useKhatma(): Khatma | null {
   const { store } = useServices();
-  const khatma = { khatmaPlans: useRecord('khatmaPlans'), khatmaLogs: useRecord('khatmaLogs') };
-  const ready = useSyncExternalStore(store.subscribe, () => NAMES.every(store.isLoaded));
-  useEffect(() => void store.load(NAMES), [store]);
-  return [
-    ready ? khatma : null,
-    (change) =>
-      void store.set(
-        change({ khatmaPlans: store.get('khatmaPlans'), khatmaLogs: store.get('khatmaLogs') }),
-      ),
-  ];
+  const khatmaPlans = useRecord('khatmaPlans');
+  const khatmaLogs = useRecord('khatmaLogs');
+  const isLoaded = useSyncExternalStore(store.subscribe, () => RECORD_NAMES.every(store.isLoaded));
+  useEffect(() => void store.load(RECORD_NAMES), [store]);
+  return useMemo(
+    () => (isLoaded ? deriveProgress({ khatmaPlans, khatmaLogs }) : null),
+    [isLoaded, khatmaPlans, khatmaLogs],
+  );
 }

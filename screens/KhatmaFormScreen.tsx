@@ -11,82 +11,91 @@ import { Section } from '@/components/ui/Section';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/constants/routes';
-import { useServices } from '@/contexts/ServicesContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { activePlan, saveTerms } from '@/domain/khatma/khatma';
-import { finishesEarly, KHATMA_UNITS, lastDayOf, TARGET_DAYS } from '@/domain/khatma/plan';
-import { parseWholeNumber } from '@/domain/text/typed';
+import { useServices } from '@/contexts/ServicesContext';
+import { forecastTerms, getActivePlan } from '@/domain/khatma/khatma';
+import { getTargetDate, KHATMA_UNITS, TARGET_DAYS } from '@/domain/khatma/plan';
 import { useKhatma } from '@/hooks/useKhatma';
+import { useKhatmaForm } from '@/hooks/useKhatmaForm';
 import { useToday } from '@/hooks/useToday';
+import { saveKhatmaTerms } from '@/services/actions/khatma';
 
 export default function KhatmaFormScreen({ navigation }: ScreenProps<'KhatmaForm'>): ReactNode {
-  const { clock } = useServices();
+  const { clock, store } = useServices();
   const { t, date, fullDate } = useLocalization();
-  const [khatma, change] = useKhatma();
+  const khatma = useKhatma();
   const today = useToday();
-  const [plan] = useState(() => khatma && activePlan(khatma));
-  const [start] = useState({
-    startDate: plan?.startDate ?? today,
-    days: String(plan?.targetDays ?? TARGET_DAYS.usual),
-    unit: plan?.unit ?? KHATMA_UNITS[0],
-  });
-  const [draft, setDraft] = useState(start);
-  const [picking, setPicking] = useState(false);
+  // Captured at mount, so that saving a new plan does not change the title during the transition.
+  const [plan] = useState(() => (khatma ? getActivePlan(khatma) : undefined));
+  const { values, terms, isDirty, setValues } = useKhatmaForm(plan, today);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  const targetDays = parseWholeNumber(draft.days, TARGET_DAYS);
-  const terms = targetDays !== null && { startDate: draft.startDate, unit: draft.unit, targetDays };
+  const forecast = khatma && terms && forecastTerms(khatma, terms, today);
+  const isUnitLocked = Boolean(plan?.completedUnits);
+  const endsEarly = terms && forecast && forecast.endDate < getTargetDate(terms);
 
-  function save(): void {
-    if (!terms) return;
-    change((all) => saveTerms(all, terms, clock.now()));
+  function getError(): string | undefined {
+    if (!terms) return t('khatma.badDays', { min: TARGET_DAYS.min, max: TARGET_DAYS.max });
+    if (forecast?.isOverdue) return t('khatma.ended', { date: date(getTargetDate(terms)) });
+    return undefined;
+  }
+
+  function savePlan(): void {
+    if (!terms || forecast?.isOverdue) return;
+    void saveKhatmaTerms(store, terms, clock.now());
     navigation.popToTop();
   }
 
   return (
-    <Screen title={t(plan ? 'khatma.edit' : 'khatma.start')} onBack={navigation.goBack}>
+    <Screen
+      title={t(plan ? 'khatma.edit' : 'khatma.start')}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          {forecast && !forecast.isOverdue && (
+            <Text kind="secondary" aria-live="polite" centred>
+              {[
+                t(`khatma.daily.${values.unit}`, { count: forecast.dailyUnits }),
+                t('khatma.ends', { date: date(forecast.endDate) }),
+              ].join(' · ')}
+            </Text>
+          )}
+          <Button label={t('common.save')} onPress={savePlan} />
+        </>
+      }
+    >
       <Field
         label={t('khatma.targetDays')}
         inputMode="numeric"
-        value={draft.days}
-        error={
-          terms ? undefined : t('khatma.badDays', { min: TARGET_DAYS.min, max: TARGET_DAYS.max })
-        }
-        onChangeText={(days) => setDraft({ ...draft, days })}
+        value={values.targetDaysText}
+        error={getError()}
+        onChangeText={(targetDaysText) => setValues({ targetDaysText })}
       />
       <Section>
         <Row
           icon="calendar-start"
           title={t('khatma.startDate')}
-          subtitle={fullDate(draft.startDate)}
-          onPress={() => setPicking(!picking)}
+          subtitle={fullDate(values.startDate)}
+          onPress={() => setIsPickerOpen(!isPickerOpen)}
         >
-          <Icon name={picking ? 'chevron-up' : 'chevron-down'} />
+          <Icon name={isPickerOpen ? 'chevron-up' : 'chevron-down'} />
         </Row>
       </Section>
-      {picking && (
-        <DatePicker
-          value={draft.startDate}
-          onChange={(startDate) => setDraft({ ...draft, startDate })}
-        />
+      {isPickerOpen && (
+        <DatePicker value={values.startDate} onChange={(startDate) => setValues({ startDate })} />
       )}
       <Segmented
         title={t('khatma.unit')}
-        note={plan?.completedUnits ? t('khatma.locked') : undefined}
+        note={isUnitLocked ? t('khatma.locked') : undefined}
         options={KHATMA_UNITS.map((value) => ({ value, label: t(`khatma.${value}`) }))}
-        value={draft.unit}
-        disabled={Boolean(plan?.completedUnits)}
-        onChange={(unit) => setDraft({ ...draft, unit })}
+        value={values.unit}
+        disabled={isUnitLocked}
+        onChange={(unit) => setValues({ unit })}
       />
-      {terms &&
-        (finishesEarly(terms) ? (
-          <Banner icon="information-outline" message={t('khatma.early')} />
-        ) : (
-          <Text kind="secondary" centred>
-            {t('khatma.ends', { date: date(lastDayOf(terms)) })}
-          </Text>
-        ))}
-      <Button label={t('common.save')} onPress={save} />
-      <LeaveGuard edited={draft !== start} />
+      {endsEarly && !isUnitLocked && (
+        <Banner icon="information-outline" message={t('khatma.early')} />
+      )}
+      <LeaveGuard edited={isDirty} />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CONTENT, SPACE } from '@/constants/layout';
 import { useLocalization } from '@/contexts/LocalizationContext';
+import { usePlatformUi } from '@/contexts/PlatformContext';
 import type { Round } from '@/domain/adhkar/round';
 import { useReader } from '@/hooks/useReader';
 import { Banner } from '../ui/Banner';
@@ -23,6 +24,7 @@ interface Props {
 
 export function RoundReader({ title, round, onInput, onClose }: Props): ReactNode {
   const { t } = useLocalization();
+  const { ScrollView } = usePlatformUi();
   const reader = useReader(round, onInput);
   const { index, finishedCount, showDhikr } = reader;
   const dhikr = round.adhkar[index];
@@ -72,7 +74,7 @@ export function RoundReader({ title, round, onInput, onClose }: Props): ReactNod
       }
     >
       {/* Keyed, so that each dhikr starts at its first line. */}
-      <ScrollView key={index} tabIndex={0} contentContainerStyle={CONTENT}>
+      <ScrollView key={index} contentContainerStyle={CONTENT}>
         <ProgressBar
           share={finishedCount / total}
           label={t('adhkar.progress', { done: finishedCount, total })}

@@ -1,63 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useLocalization } from '@/contexts/LocalizationContext';
-import {
-  deletePlan,
-  type Khatma,
-  markToday,
-  saveTerms,
-  streakOf,
-  todaysLog,
-  undoToday,
-} from '@/domain/khatma/khatma';
-import { extendedTerms, type KhatmaPlan, lastDayOf } from '@/domain/khatma/plan';
+import { forecastTerms, getStreak, type Khatma } from '@/domain/khatma/khatma';
+import { getExtendedTerms, getTargetDate, type KhatmaPlan } from '@/domain/khatma/plan';
+import { useEarliestMarkableDate } from '@/hooks/useEarliestMarkableDate';
 import { useToday } from '@/hooks/useToday';
+import { deleteKhatmaPlan, saveKhatmaTerms } from '@/services/actions/khatma';
 import { Banner } from '../ui/Banner';
 import { Confirm } from '../ui/Confirm';
 import { Figures } from '../ui/Figures';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
-import { PortionCard } from './PortionCard';
+import { Portions } from './Portions';
 
-interface Props {
-  khatma: Khatma;
-  plan: KhatmaPlan;
-  onChange(change: (khatma: Khatma) => Khatma): void;
-}
-
-export function ActivePlan({ khatma, plan, onChange }: Props): ReactNode {
+export function ActivePlan({ khatma, plan }: { khatma: Khatma; plan: KhatmaPlan }): ReactNode {
   const navigation = useNavigation();
-  const { clock } = useServices();
+  const { clock, store } = useServices();
   const { t, date, leftToRight } = useLocalization();
   const { danger } = usePalette();
   const today = useToday();
-  const [deleting, setDeleting] = useState(false);
-  const extension = today > lastDayOf(plan) && extendedTerms(plan, today);
+  const earliestMarkableDate = useEarliestMarkableDate();
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const extendedTerms = earliestMarkableDate > getTargetDate(plan) && getExtendedTerms(plan, today);
 
   return (
     <>
-      {extension && (
+      {extendedTerms && (
         <Banner
           icon="calendar-clock"
-          message={t('khatma.overdue', { date: date(lastDayOf(extension)) })}
+          message={t('khatma.overdue', { date: date(getTargetDate(extendedTerms)) })}
           actions={[
             {
               label: t('khatma.extend'),
-              onPress: () => onChange((all) => saveTerms(all, extension, clock.now())),
+              onPress: () => saveKhatmaTerms(store, extendedTerms, clock.now()),
             },
           ]}
         />
       )}
-      <PortionCard
-        plan={plan}
-        today={today}
-        log={todaysLog(khatma, plan, today)}
-        onMark={() => onChange((all) => markToday(all, today))}
-        onUndo={() => onChange((all) => undoToday(all, today))}
-      />
+      <Portions khatma={khatma} plan={plan} />
       <ProgressBar share={plan.completedUnits / plan.totalUnits} label={t('khatma.progress')} />
       <Figures
         figures={[
@@ -67,7 +50,7 @@ export function ActivePlan({ khatma, plan, onChange }: Props): ReactNode {
           },
           {
             label: t('khatma.streak'),
-            value: t('units.days', { count: streakOf(khatma, plan, today) }),
+            value: t('units.days', { count: getStreak(khatma, plan, earliestMarkableDate) }),
           },
         ]}
       />
@@ -75,23 +58,23 @@ export function ActivePlan({ khatma, plan, onChange }: Props): ReactNode {
         <Row
           icon="pencil-outline"
           title={t('khatma.edit')}
-          subtitle={t('khatma.ends', { date: date(lastDayOf(plan)) })}
+          subtitle={t('khatma.ends', { date: date(forecastTerms(khatma, plan, today).endDate) })}
           onPress={() => navigation.navigate('KhatmaForm')}
         />
         <Row
           icon="trash-can-outline"
           title={t('khatma.delete')}
           color={danger}
-          onPress={() => setDeleting(true)}
+          onPress={() => setIsConfirmingDelete(true)}
         />
       </Section>
-      {deleting && (
+      {isConfirmingDelete && (
         <Confirm
           title={t('khatma.deleteTitle')}
           body={t('khatma.deleteBody')}
           action={t('common.delete')}
-          onConfirm={() => onChange((all) => deletePlan(all, plan.id))}
-          onClose={() => setDeleting(false)}
+          onConfirm={() => deleteKhatmaPlan(store, plan.id)}
+          onClose={() => setIsConfirmingDelete(false)}
         />
       )}
     </>

@@ -1,8 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { CONTENT, SPACE } from '@/constants/layout';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { finishedPlans, type Khatma } from '@/domain/khatma/khatma';
+import { type Khatma, listFinishedPlans } from '@/domain/khatma/khatma';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { SectionTitle } from '../ui/SectionTitle';
@@ -16,10 +16,10 @@ export function History({
   children: ReactElement;
 }): ReactNode {
   const { t, date } = useLocalization();
-  const finished = finishedPlans(khatma);
+  const finishedPlans = useMemo(() => listFinishedPlans(khatma), [khatma]);
   return (
     <FlatList
-      data={finished}
+      data={finishedPlans}
       initialNumToRender={4}
       maxToRenderPerBatch={4}
       windowSize={3}
@@ -28,7 +28,7 @@ export function History({
       ListHeaderComponent={
         <>
           {children}
-          {finished.length > 0 && <SectionTitle title={t('khatma.history')} />}
+          {finishedPlans.length > 0 && <SectionTitle title={t('khatma.history')} />}
         </>
       }
       renderItem={({ item }) => (
@@ -36,7 +36,7 @@ export function History({
           <Row
             icon="check-decagram-outline"
             title={t('khatma.finishedOn', { date: date(item.finishedOn) })}
-            subtitle={t('units.days', { count: item.days })}
+            subtitle={t('units.days', { count: item.dayCount })}
           />
         </Card>
       )}

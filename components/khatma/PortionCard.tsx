@@ -1,48 +1,62 @@
 import type { ReactNode } from 'react';
 import MUSHAF from '@/assets/data/quran.json';
-import { usePalette } from '@/contexts/ThemeContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { startOf } from '@/domain/khatma/mushaf';
-import { type KhatmaLog, type KhatmaPlan, nextPortion } from '@/domain/khatma/plan';
+import { usePalette } from '@/contexts/ThemeContext';
+import { getFirstVerse } from '@/domain/khatma/mushaf';
+import { getNextPortion, type KhatmaLog, type KhatmaPlan } from '@/domain/khatma/plan';
 import type { CivilDate } from '@/domain/time/civilDate';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { UndoButton } from './UndoButton';
 
 interface Props {
   plan: KhatmaPlan;
-  today: CivilDate;
+  date: CivilDate;
   log: KhatmaLog | undefined;
+  isYesterday?: boolean;
+  /** Outlines the button, because another card has the screen's main action. */
+  isSecondary?: boolean;
   onMark(): void;
-  onUndo(): void;
 }
 
-export function PortionCard({ plan, today, log, onMark, onUndo }: Props): ReactNode {
-  const { t, language, date } = useLocalization();
+export function PortionCard({
+  plan,
+  date,
+  log,
+  isYesterday,
+  isSecondary,
+  onMark,
+}: Props): ReactNode {
+  const { t, language, date: formatDate } = useLocalization();
   const { primary } = usePalette();
-  const { fromUnit: from, toUnit: to } = log ?? nextPortion(plan, today);
-  const waiting = !log && today < plan.startDate;
+  const { fromUnit: from, toUnit: to } = log ?? getNextPortion(plan, date);
+  const isBeforeStart = !log && date < plan.startDate;
+  const keyPrefix = isYesterday ? 'khatma.yesterday' : 'khatma';
   return (
     <Card>
       <Text kind="secondary" centred>
-        {waiting ? t('khatma.waiting', { date: date(plan.startDate) }) : t('khatma.portion')}
+        {isBeforeStart
+          ? t('khatma.waiting', { date: formatDate(plan.startDate) })
+          : t(`${keyPrefix}.portion`)}
       </Text>
       <Text kind="title" centred color={primary}>
         {from === to
           ? `${t(`khatma.${plan.unit}`)} ${from}`
           : t(`khatma.range.${plan.unit}`, { from, to })}
       </Text>
-      <Text centred>{t('khatma.from', startOf(MUSHAF, plan.unit, from, language))}</Text>
-      {!waiting && (
-        // It stays in place once pressed, so that a double tap cannot land on Undo.
+      <Text centred>{t('khatma.from', getFirstVerse(MUSHAF, plan.unit, from, language))}</Text>
+      {!isBeforeStart && (
         <Button
+          isSingleUse
+          look={isSecondary ? 'outlined' : 'filled'}
           icon="check"
-          label={t(log ? 'khatma.done' : 'khatma.mark')}
+          label={t(log ? `${keyPrefix}.done` : `${keyPrefix}.mark`)}
           disabled={log !== undefined}
           onPress={onMark}
         />
       )}
-      {log && <Button look="plain" icon="undo" label={t('khatma.undo')} onPress={onUndo} />}
+      {log && <UndoButton plan={plan} />}
     </Card>
   );
 }

@@ -1,112 +1,130 @@
 import { addDays, type CivilDate, daysBetween } from '../time/civilDate';
-import type { Instant } from '../time/instant';
 import {
+  type Forecast,
+  forecastPlan,
+  getTargetDate,
   type KhatmaLog,
   type KhatmaPlan,
   type KhatmaTerms,
-  lastDayOf,
-  nextPortion,
-  TOTAL_UNITS,
 } from './plan';
 
-/** Plans and logs change together. Both lists run oldest first. */
+/** Plans and logs change together. Both lists are in insertion order. */
 export interface Khatma {
   khatmaPlans: KhatmaPlan[];
   khatmaLogs: KhatmaLog[];
 }
 
-export function activePlan({ khatmaPlans }: Khatma): KhatmaPlan | undefined {
-  return khatmaPlans.find(({ status }) => status === 'active');
-}
-
 export interface FinishedPlan {
   id: number;
   finishedOn: CivilDate;
-  days: number;
+  /** From the first log to the last, inclusive. */
+  dayCount: number;
 }
 
-/** Newest first. */
-export function finishedPlans({ khatmaPlans, khatmaLogs }: Khatma): FinishedPlan[] {
-  const lastRead = new Map<number, CivilDate>();
-  for (const { planId, date } of khatmaLogs) lastRead.set(planId, date);
-  return khatmaPlans
-    .filter(({ status }) => status === 'completed')
-    .map((plan) => {
-      const finishedOn = lastRead.get(plan.id) ?? lastDayOf(plan);
-      return { id: plan.id, finishedOn, days: daysBetween(plan.startDate, finishedOn) + 1 };
-    })
-    .reverse();
+interface LogSummary {
+  firstDate: CivilDate;
+  lastDate: CivilDate;
+  completedUnits: number;
 }
 
-/** A log dated tomorrow counts too: travel westward can bring a day back. */
-export function todaysLog(
+function summarizeLogsByPlanId(logs: readonly KhatmaLog[]): Map<number, LogSummary> {
+  const summaries = new Map<number, LogSummary>();
+  for (const { planId, date, toUnit } of logs) {
+    const summary = summaries.get(planId) ?? { firstDate: date, lastDate: date, completedUnits: 0 };
+    if (date < summary.firstDate) summary.firstDate = date;
+    if (date > summary.lastDate) summary.lastDate = date;
+    if (toUnit > summary.completedUnits) summary.completedUnits = toUnit;
+    summaries.set(planId, summary);
+  }
+  return summaries;
+}
+
+export function applyProgress(plan: KhatmaPlan, unitCount: number): KhatmaPlan {
+  const completedUnits = Math.min(unitCount, plan.totalUnits);
+  const status = completedUnits === plan.totalUnits ? 'completed' : 'active';
+  return { ...plan, completedUnits, status };
+}
+
+/**
+ * Recomputes the progress of active plans from their logs. The stored `completedUnits` applies only
+ * to a plan without logs, so that it preserves the progress if the logs are lost.
+ */
+export function deriveProgress({ khatmaPlans, khatmaLogs }: Khatma): Khatma {
+  const summaries = summarizeLogsByPlanId(khatmaLogs);
+  return {
+    khatmaLogs,
+    khatmaPlans: khatmaPlans.map((plan) =>
+      plan.status === 'active'
+        ? applyProgress(plan, (summaries.get(plan.id) ?? plan).completedUnits)
+        : plan,
+    ),
+  };
+}
+
+export function getActivePlan({ khatmaPlans }: Khatma): KhatmaPlan | undefined {
+  return khatmaPlans.find(({ status }) => status === 'active');
+}
+
+export function getLastLog({ khatmaLogs }: Khatma, plan: KhatmaPlan): KhatmaLog | undefined {
+  return khatmaLogs.findLast(({ planId }) => planId === plan.id);
+}
+
+/** Returns the plan's last log if it is dated `date`, or the next day, as after travel westward. */
+export function getLogForDate(
   khatma: Khatma,
   plan: KhatmaPlan,
-  today: CivilDate,
+  date: CivilDate,
 ): KhatmaLog | undefined {
-  const last = khatma.khatmaLogs.findLast(({ planId }) => planId === plan.id);
-  return last && [today, addDays(today, 1)].includes(last.date) ? last : undefined;
+  const log = getLastLog(khatma, plan);
+  return log && [date, addDays(date, 1)].includes(log.date) ? log : undefined;
 }
 
-/** The active plan, or else the one that was finished today. */
-export function currentPlan(khatma: Khatma, today: CivilDate): KhatmaPlan | undefined {
-  const last = khatma.khatmaPlans.at(-1);
-  return activePlan(khatma) ?? (last && todaysLog(khatma, last, today) && last);
+export function canMarkDay(khatma: Khatma, plan: KhatmaPlan, date: CivilDate): boolean {
+  return date >= plan.startDate && !getLogForDate(khatma, plan, date);
 }
 
-/** Consecutive days of reading that end today or yesterday. */
-export function streakOf({ khatmaLogs }: Khatma, plan: KhatmaPlan, today: CivilDate): number {
-  const read = new Set(
-    khatmaLogs.filter(({ planId }) => planId === plan.id).map(({ date }) => date),
+/** Returns the active plan, or else the plan that was finished on `date`. */
+export function getCurrentPlan(khatma: Khatma, date: CivilDate): KhatmaPlan | undefined {
+  const lastPlan = khatma.khatmaPlans.at(-1);
+  const wasFinishedOnDate = lastPlan && getLogForDate(khatma, lastPlan, date);
+  return getActivePlan(khatma) ?? (wasFinishedOnDate ? lastPlan : undefined);
+}
+
+/** Forecasts the active plan, or a new one, under `terms`. */
+export function forecastTerms(khatma: Khatma, terms: KhatmaTerms, today: CivilDate): Forecast {
+  const plan = getActivePlan(khatma);
+  const isTodayMarked = plan && getLogForDate(khatma, plan, today);
+  const completedUnits = plan?.completedUnits ?? 0;
+  return forecastPlan({ ...terms, completedUnits }, isTodayMarked ? addDays(today, 1) : today);
+}
+
+/** Counts consecutive logged days up to the last log. A day that is still markable is no gap. */
+export function getStreak(
+  khatma: Khatma,
+  plan: KhatmaPlan,
+  earliestMarkableDate: CivilDate,
+): number {
+  const lastLog = getLastLog(khatma, plan);
+  if (!lastLog || daysBetween(lastLog.date, earliestMarkableDate) > 1) return 0;
+  const loggedDates = new Set(
+    khatma.khatmaLogs.filter(({ planId }) => planId === plan.id).map(({ date }) => date),
   );
-  const end = read.has(today) ? today : addDays(today, -1);
-  let streak = 0;
-  while (read.has(addDays(end, -streak))) streak++;
+  let streak = 1;
+  while (loggedDates.has(addDays(lastLog.date, -streak))) streak++;
   return streak;
 }
 
-function withPlan({ khatmaPlans }: Khatma, plan: KhatmaPlan): KhatmaPlan[] {
-  return khatmaPlans.map((other) => (other.id === plan.id ? plan : other));
-}
-
-/** Edits the active plan, or starts one. The unit is locked once there is progress. */
-export function saveTerms(khatma: Khatma, terms: KhatmaTerms, now: Instant): Khatma {
-  const active = activePlan(khatma);
-  const unit = active?.completedUnits ? active.unit : terms.unit;
-  const agreed = { ...terms, unit, totalUnits: TOTAL_UNITS[unit] };
-  if (active) return { ...khatma, khatmaPlans: withPlan(khatma, { ...active, ...agreed }) };
-
-  const id =
-    Math.max(khatma.khatmaPlans.at(-1)?.id ?? 0, khatma.khatmaLogs.at(-1)?.planId ?? 0) + 1;
-  const plan: KhatmaPlan = { ...agreed, id, completedUnits: 0, status: 'active', createdAt: now };
-  return { ...khatma, khatmaPlans: [...khatma.khatmaPlans, plan] };
-}
-
-export function markToday(khatma: Khatma, today: CivilDate): Khatma {
-  const plan = activePlan(khatma);
-  if (!plan || today < plan.startDate || todaysLog(khatma, plan, today)) return khatma;
-  const portion = nextPortion(plan, today);
-  const status = portion.toUnit === plan.totalUnits ? 'completed' : 'active';
-  const id = (khatma.khatmaLogs.at(-1)?.id ?? 0) + 1;
-  return {
-    khatmaPlans: withPlan(khatma, { ...plan, completedUnits: portion.toUnit, status }),
-    khatmaLogs: [...khatma.khatmaLogs, { id, planId: plan.id, date: today, ...portion }],
-  };
-}
-
-export function undoToday(khatma: Khatma, today: CivilDate): Khatma {
-  const plan = currentPlan(khatma, today);
-  const log = plan && todaysLog(khatma, plan, today);
-  if (!plan || !log) return khatma;
-  return {
-    khatmaPlans: withPlan(khatma, { ...plan, completedUnits: log.fromUnit - 1, status: 'active' }),
-    khatmaLogs: khatma.khatmaLogs.filter((other) => other !== log),
-  };
-}
-
-export function deletePlan(khatma: Khatma, id: number): Khatma {
-  return {
-    khatmaPlans: khatma.khatmaPlans.filter((plan) => plan.id !== id),
-    khatmaLogs: khatma.khatmaLogs.filter((log) => log.planId !== id),
-  };
+/** Newest first. */
+export function listFinishedPlans({ khatmaPlans, khatmaLogs }: Khatma): FinishedPlan[] {
+  const summaries = summarizeLogsByPlanId(khatmaLogs);
+  return khatmaPlans
+    .filter(({ status }) => status === 'completed')
+    .map((plan) => {
+      const { firstDate, lastDate } = summaries.get(plan.id) ?? {
+        firstDate: plan.startDate,
+        lastDate: getTargetDate(plan),
+      };
+      return { id: plan.id, finishedOn: lastDate, dayCount: daysBetween(firstDate, lastDate) + 1 };
+    })
+    .reverse();
 }

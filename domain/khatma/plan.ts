@@ -8,7 +8,7 @@ export const KHATMA_STATUSES = ['active', 'completed', 'abandoned'] as const;
 
 /** Pages are those of the Madinah mushaf. */
 export const TOTAL_UNITS = { page: 604, juz: 30 } as const;
-export const TARGET_DAYS = { min: 1, max: 365, usual: 30 } as const;
+export const TARGET_DAYS = { min: 1, max: 365, default: 30 } as const;
 
 export interface KhatmaTerms {
   startDate: CivilDate;
@@ -35,32 +35,53 @@ export interface KhatmaLog extends Portion {
   date: CivilDate;
 }
 
-export function lastDayOf({ startDate, targetDays }: KhatmaTerms): CivilDate {
+/** The outcome of a plan if no further day is missed. */
+export interface Forecast {
+  endDate: CivilDate;
+  /** The size of the next portion. Later portions are equal or one unit smaller. */
+  dailyUnits: number;
+  /** True if none of the target days is left to read on. */
+  isOverdue: boolean;
+}
+
+type PlanProgress = KhatmaTerms & Pick<KhatmaPlan, 'completedUnits'>;
+
+export function getTargetDate({ startDate, targetDays }: KhatmaTerms): CivilDate {
   return addDays(startDate, targetDays - 1);
 }
 
-/** The portion of a day on which the reader is neither behind nor ahead. */
-export function paceOf({ unit, targetDays }: KhatmaTerms): number {
-  return Math.ceil(TOTAL_UNITS[unit] / targetDays);
+function countRemainingUnits({ unit, completedUnits }: PlanProgress): number {
+  return TOTAL_UNITS[unit] - completedUnits;
 }
 
-/** A portion is at least one unit, so more days than units are never used. */
-export function finishesEarly({ unit, targetDays }: KhatmaTerms): boolean {
-  return targetDays > TOTAL_UNITS[unit];
+function countRemainingDays({ startDate, targetDays }: KhatmaTerms, date: CivilDate): number {
+  const elapsedDays = Math.max(0, daysBetween(startDate, date));
+  return Math.max(1, targetDays - elapsedDays);
 }
 
-/** What is left, spread over the days that are left: a missed day raises the next portion. */
-export function nextPortion(plan: KhatmaPlan, today: CivilDate): Portion {
-  const elapsed = Math.max(0, daysBetween(plan.startDate, today));
-  const daysLeft = Math.max(1, plan.targetDays - elapsed);
-  const size = Math.ceil((plan.totalUnits - plan.completedUnits) / daysLeft);
+/** Divides the remaining units by the remaining days, so a missed day raises the next portion. */
+export function getNextPortion(plan: PlanProgress, date: CivilDate): Portion {
+  const size = Math.ceil(countRemainingUnits(plan) / countRemainingDays(plan, date));
   return { fromUnit: plan.completedUnits + 1, toUnit: plan.completedUnits + size };
 }
 
-/** Terms that finish the rest at the plan's own pace. The start moves up if they would pass a year. */
-export function extendedTerms(plan: KhatmaPlan, today: CivilDate): KhatmaTerms {
-  const daysNeeded = Math.ceil((plan.totalUnits - plan.completedUnits) / paceOf(plan));
-  const span = daysBetween(plan.startDate, today) + daysNeeded;
-  const targetDays = Math.min(span, TARGET_DAYS.max);
-  return { unit: plan.unit, targetDays, startDate: addDays(plan.startDate, span - targetDays) };
+export function forecastPlan(plan: PlanProgress, firstUnreadDate: CivilDate): Forecast {
+  const firstDate = firstUnreadDate > plan.startDate ? firstUnreadDate : plan.startDate;
+  // A portion is at least one unit, so a plan with more days than units ends before its target.
+  const dayCount = Math.min(countRemainingDays(plan, firstDate), countRemainingUnits(plan));
+  return {
+    endDate: addDays(firstDate, dayCount - 1),
+    dailyUnits: getNextPortion(plan, firstDate).toUnit - plan.completedUnits,
+    isOverdue: firstDate > getTargetDate(plan),
+  };
+}
+
+/** Finishes the rest at the plan's average pace. `startDate` moves if `targetDays` would overflow. */
+export function getExtendedTerms(plan: PlanProgress, today: CivilDate): KhatmaTerms {
+  const dailyUnits = Math.ceil(TOTAL_UNITS[plan.unit] / plan.targetDays);
+  const extraDays = Math.ceil(countRemainingUnits(plan) / dailyUnits);
+  const totalDays = daysBetween(plan.startDate, today) + extraDays;
+  const targetDays = Math.min(totalDays, TARGET_DAYS.max);
+  const startDate = addDays(plan.startDate, totalDays - targetDays);
+  return { unit: plan.unit, targetDays, startDate };
 }

@@ -48,3 +48,9 @@ test('every citation names a known book', () => {
     listFailingIds(({ source }) => citationsIn(source).length === source.split('; ').length),
   ).toEqual([]);
 });
+
+test.each(['ur', 'fa'])('the Prophet’s name carries ﷺ in %s', (language) => {
+  expect(listFailingIds(({ translations }) => !/محمد(?! ﷺ)/.test(translations[language]))).toEqual(
+    [],
+  );
+});

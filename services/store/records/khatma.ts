@@ -16,7 +16,7 @@ export const KHATMA_DEFINITIONS: RecordDefinitions<KhatmaRecords> = {
         v.object({
           id: v.number(),
           startDate: civilDateSchema,
-          targetDays: v.fallback(createIntegerSchema(TARGET_DAYS), TARGET_DAYS.usual),
+          targetDays: v.fallback(createIntegerSchema(TARGET_DAYS), TARGET_DAYS.default),
           unit: v.fallback(v.picklist(KHATMA_UNITS), 'page'),
           completedUnits: v.fallback(unitCountSchema, 0),
           status: v.fallback(v.picklist(KHATMA_STATUSES), 'active'),
