@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { DayTimes } from '@/components/calendar/DayTimes';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { NotableDates } from '@/components/calendar/NotableDates';
+import { TimesSource } from '@/components/calendar/TimesSource';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -13,7 +14,6 @@ import { monthStart } from '@/domain/time/civilDate';
 import { useCalendarName } from '@/hooks/useCalendarName';
 import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { useSelectedDate } from '@/hooks/useSelectedDate';
-import { useTimesSource } from '@/hooks/useTimesSource';
 import { useToday } from '@/hooks/useToday';
 
 export default function CalendarScreen(): ReactNode {
@@ -24,7 +24,6 @@ export default function CalendarScreen(): ReactNode {
   const [selectedDate, selectDate] = useSelectedDate(today);
   const month = monthStart(selectedDate);
   const hijriDate = calendar.getHijriDate(selectedDate);
-  const timesSource = useTimesSource(selectedDate);
   return (
     <Screen
       title={t('tabs.calendar')}
@@ -57,9 +56,7 @@ export default function CalendarScreen(): ReactNode {
       </View>
       <View style={styles.times}>
         <DayTimes date={selectedDate} />
-        <Text kind="caption" centred>
-          {timesSource}
-        </Text>
+        <TimesSource date={selectedDate} />
       </View>
       {hijriDate ? (
         <NotableDates month={month} onSelect={selectDate} />

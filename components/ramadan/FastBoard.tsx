@@ -11,7 +11,7 @@ import { isEstimated } from '@/domain/prayer/timetable';
 import { type CivilDate, daysBetween } from '@/domain/time/civilDate';
 import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { useNow } from '@/hooks/useNow';
-import { useTimesSource } from '@/hooks/useTimesSource';
+import { TimesSource } from '../calendar/TimesSource';
 import { LedTime } from '../clock/LedTime';
 import { Text } from '../ui/Text';
 import { Board } from './Board';
@@ -30,7 +30,6 @@ export function FastBoard({ ramadan, today }: { ramadan: Ramadan; today: CivilDa
   const calendar = useHijriCalendar();
   const next = getNextFastTime(timetable, calendar, useNow());
   const date = next?.date ?? today;
-  const timesSource = useTimesSource(date);
 
   const daysUntilStart = daysBetween(today, ramadan.start);
   const startKey = calendar.getAnnouncement(ramadan.year) ? 'startsAnnounced' : 'starts';
@@ -71,9 +70,7 @@ export function FastBoard({ ramadan, today }: { ramadan: Ramadan; today: CivilDa
           {`≈ ${t('home.estimated')}`}
         </Text>
       )}
-      <Text kind="caption" centred color={BOARD.secondary}>
-        {timesSource}
-      </Text>
+      <TimesSource date={date} color={BOARD.secondary} />
     </Board>
   );
 }

@@ -26,6 +26,7 @@ function ColumnHeader(): ReactElement {
       <TimetableRow
         title={t('ramadan.dayColumn')}
         cells={names.map((name) => t(`ramadan.${name}`))}
+        maxFontScale={1.5}
         isBold
         style={[styles.columnHeader, { backgroundColor: tint }]}
       />

@@ -50,6 +50,7 @@ export const TimetableDay = memo(function TimetableDay({
       subtitle={subtitle}
       cells={times.map(({ text }) => text)}
       note={notes.filter(Boolean).join('\n')}
+      maxFontScale={2}
       isBold={isToday}
       color={isToday ? onPrimary : undefined}
       style={[isToday && { backgroundColor: primary }, isLast && styles.last]}

@@ -13,6 +13,8 @@ interface Props extends ViewProps {
   note?: string;
   isBold: boolean;
   color?: string;
+  /** The largest `fontScale` at which three of `cells` fit a 320 pt screen. */
+  maxFontScale: number;
 }
 
 /** The least width of a column at a `fontScale` of 1. Below it, the title takes its own line. */
@@ -26,6 +28,7 @@ export function TimetableRow({
   note,
   isBold,
   color,
+  maxFontScale,
   style,
   ...props
 }: Props): ReactNode {
@@ -35,7 +38,12 @@ export function TimetableRow({
   return (
     <View {...props} style={[styles.row, { backgroundColor: card, borderColor: border }, style]}>
       <View style={isStacked ? styles.fullWidth : styles.titleColumn}>
-        <Text kind="secondary" color={color ?? text} style={styles.bold}>
+        <Text
+          kind="secondary"
+          color={color ?? text}
+          maxFontSizeMultiplier={maxFontScale}
+          style={styles.bold}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (
@@ -50,7 +58,7 @@ export function TimetableRow({
           kind="secondary"
           centred
           color={color ?? text}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScale}
           style={[styles.cell, isBold && styles.bold]}
         >
           {cell}
