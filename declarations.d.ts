@@ -20,3 +20,8 @@ declare module 'magvar' {
 }
 
 declare module '*.css';
+
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}

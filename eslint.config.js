@@ -65,6 +65,15 @@ module.exports = defineConfig([
     },
   },
   {
+    files: filesIn(LAYERS.slice(0, LAYERS.indexOf('services'))),
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'store', property: 'set', message: 'Call an action from services/actions.' },
+      ],
+    },
+  },
+  {
     files: filesIn(['domain']),
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react*', '@react*', 'expo*', '@expo*'] }],

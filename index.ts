@@ -4,9 +4,9 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { Mizwala } from '@/app/Mizwala';
 import { nativeUi } from '@/components/native/nativeUi';
-import { syncInBackground } from '@/services/alerts/expo/backgroundSync';
-import { expoAlertAccess } from '@/services/alerts/expo/expoAlertAccess';
-import { expoAlertInbox } from '@/services/alerts/expo/expoAlertInbox';
+import { registerBackgroundTasks } from '@/services/alerts/expo/backgroundTasks';
+import { expoNotificationPermissions } from '@/services/alerts/expo/expoNotificationPermissions';
+import { expoNotificationEvents } from '@/services/alerts/expo/expoNotificationEvents';
 import { expoAlertScheduler } from '@/services/alerts/expo/expoAlertScheduler';
 import { expoSoundPlayer } from '@/services/audio/expoSoundPlayer';
 import { systemClock } from '@/services/clock/systemClock';
@@ -18,8 +18,8 @@ import type { Services } from '@/services/Services';
 
 const services: Services = {
   scheduler: expoAlertScheduler,
-  access: expoAlertAccess,
-  inbox: expoAlertInbox,
+  permissions: expoNotificationPermissions,
+  notifications: expoNotificationEvents,
   location: expoLocationSource,
   player: expoSoundPlayer,
   device: expoDevice,
@@ -29,5 +29,5 @@ const services: Services = {
 };
 
 void preventAutoHideAsync();
-void syncInBackground(getAppServices(services).sync);
+registerBackgroundTasks(getAppServices(services));
 registerRootComponent(() => createElement(Mizwala, { services, platformUi: nativeUi }));

@@ -19,15 +19,19 @@ const About = onDemand(() => import('@/screens/AboutScreen'));
 const AdhkarReader = onDemand(() => import('@/screens/AdhkarReaderScreen'));
 const EverydayDuas = onDemand(() => import('@/screens/EverydayDuasScreen'));
 const Dua = onDemand(() => import('@/screens/DuaScreen'));
+const Alerts = onDemand(() => import('@/screens/AlertsScreen'));
+const PendingAlerts = onDemand(() => import('@/screens/PendingAlertsScreen'));
+const Method = onDemand(() => import('@/screens/MethodScreen'));
+const HijriCalendar = onDemand(() => import('@/screens/HijriCalendarScreen'));
 const KhatmaForm = onDemand(() => import('@/screens/KhatmaFormScreen'));
 
-export const Screens = memo(function Screens({ settled }: { settled: boolean }): ReactNode {
+export const Screens = memo(function Screens({ isOnboarded }: { isOnboarded: boolean }): ReactNode {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
-      {settled ? (
+      {isOnboarded ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="Athan" component={AthanScreen} options={{ animation: 'fade' }} />
@@ -39,12 +43,16 @@ export const Screens = memo(function Screens({ settled }: { settled: boolean }):
           <Stack.Screen name="AdhkarReader" component={AdhkarReader} />
           <Stack.Screen name="EverydayDuas" component={EverydayDuas} />
           <Stack.Screen name="Dua" component={Dua} />
+          <Stack.Screen name="Alerts" component={Alerts} />
+          <Stack.Screen name="PendingAlerts" component={PendingAlerts} />
+          <Stack.Screen name="Method" component={Method} />
+          <Stack.Screen name="HijriCalendar" component={HijriCalendar} />
           <Stack.Screen name="KhatmaForm" component={KhatmaForm} />
         </>
       ) : (
         <Stack.Screen name="Onboarding" component={Onboarding} />
       )}
-      <Stack.Group navigationKey={String(settled)}>
+      <Stack.Group navigationKey={String(isOnboarded)}>
         <Stack.Screen name="Place" component={Place} />
         <Stack.Screen name="Coordinates" component={Coordinates} />
       </Stack.Group>

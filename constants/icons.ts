@@ -16,16 +16,16 @@ export const MODE_ICONS = {
 export const CATEGORY_ICONS = {
   morning: 'weather-sunset-up',
   evening: 'weather-sunset-down',
-  afterPrayer: 'dots-circle',
+  afterPrayer: 'tasbih',
   sleep: 'bed-outline',
   waking: 'alarm',
-  general: 'clock-outline',
+  general: 'format-list-bulleted',
 } as const;
 
 export const TAB_ICONS = {
   home: 'mosque',
   qibla: 'compass-outline',
-  adhkar: 'dots-circle',
+  adhkar: 'tasbih',
   calendar: 'calendar-month-outline',
   ramadan: 'moon-waning-crescent',
   khatma: 'book-open-page-variant-outline',

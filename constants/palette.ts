@@ -90,6 +90,7 @@ export const BOARD = {
   clock: '#FF5A4E',
   prayer: '#FFB74D',
   next: '#5CF2A0',
+  currentGround: '#DAA5201F',
   nextGround: '#5CF2A01A',
   nextBorder: '#5CF2A080',
   track: '#FFFFFF24',

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DhikrCategory } from '@/domain/adhkar/dhikr';
+import type { RemindedCategory } from '@/domain/alerts/events';
 import type { LocationFailure } from '@/domain/places/place';
 import type { Prayer } from '@/domain/prayer/prayers';
 import type { Instant } from '@/domain/time/instant';
@@ -22,16 +23,22 @@ export type Routes = {
   Athan: {
     prayer: Prayer;
     at: Instant;
+    alertId: string;
     isTest: boolean;
-    play: { file: string; occasion: 'automatic' | 'tapped' } | null;
+    /** The adhkar whose reminder shares this alert. */
+    category?: RemindedCategory;
+    /** When the screen was opened, or Play was last pressed. */
+    lastUsedAt: Instant;
   };
+  Alerts: undefined;
+  PendingAlerts: undefined;
   AlertHealth: undefined;
-  Calculation: { topic: CalculationTopic };
+  Calculation: { topic: Exclude<CalculationTopic, 'method'> };
   Language: undefined;
   About: undefined;
   AdhkarReader: {
     category: DhikrCategory;
-    fresh?: boolean;
+
     athan?: { prayer: Prayer; at: Instant };
   };
   EverydayDuas: undefined;

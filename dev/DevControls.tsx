@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { intervalAt } from '@/domain/prayer/nextPrayer';
 import { createTimetable } from '@/domain/prayer/timetable';
-import { alertRecordsIn } from '@/services/alerts/alertRecords';
+import { getAlertRecords } from '@/services/alerts/alertRecords';
 import { getAppServices } from '@/services/appServices';
 import { controls } from './controls';
-import { DevSwitch } from './DevSwitch';
+import { DevSwitch, emitForegroundChange } from './DevSwitch';
 import { NEW_YORK } from './fixedLocation';
-import { alerts, allowAlerts, clock, device, location, services } from './standIns';
+import { ringer } from './ringer';
+import { alerts, clock, device, location, services } from './standIns';
 
 const CITIES = {
   'New York': NEW_YORK,
@@ -21,15 +22,10 @@ const CITIES = {
 async function jumpToNextPrayer(): Promise<void> {
   const { store, sync } = getAppServices(services);
   await sync.run();
-  const records = alertRecordsIn(store);
+  const records = getAlertRecords(store);
   if (!records) return;
   const timetable = createTimetable(records.place, records.settings);
   clock.set(intervalAt(timetable, clock.now()).next.at);
-}
-
-/** On a phone, permissions and position change while the app is in the background. */
-function emitForegroundChange(): void {
-  device.setForeground(device.isForeground());
 }
 
 function setPosition(position: string): void {
@@ -37,15 +33,11 @@ function setPosition(position: string): void {
   emitForegroundChange();
 }
 
-function setAlertsAllowed(isAllowed: boolean): void {
-  allowAlerts(isAllowed);
-  emitForegroundChange();
-}
-
 export function DevControls(): ReactNode {
   return (
     <div style={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 8, padding: 8 }}>
       <button onClick={jumpToNextPrayer}>Jump to the next prayer</button>
+      <button onClick={controls.runBackgroundSync}>Run the background sync</button>
       {Object.entries(CITIES).map(([city, position]) => (
         <button key={city} onClick={() => setPosition(position)}>
           {city}
@@ -54,12 +46,22 @@ export function DevControls(): ReactNode {
       <DevSwitch
         label="Alerts allowed"
         getValue={() => alerts.permission.granted}
-        onChange={setAlertsAllowed}
+        onChange={controls.setAlertsAllowed}
+      />
+      <DevSwitch
+        label="Silent switch"
+        getValue={() => ringer.isSilent}
+        onChange={controls.setSilent}
+      />
+      <DevSwitch
+        label="Do Not Disturb"
+        getValue={() => alerts.permission.doNotDisturbOn === true}
+        onChange={controls.setDoNotDisturb}
       />
       <DevSwitch
         label="Location allowed"
         getValue={() => !location.isDenied()}
-        onChange={(isAllowed) => setPosition(isAllowed ? NEW_YORK : 'denied')}
+        onChange={(isAllowed) => controls.setPosition(isAllowed ? NEW_YORK : 'denied')}
       />
       <DevSwitch
         label="In the foreground"

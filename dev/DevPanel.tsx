@@ -5,14 +5,18 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react';
+import { CATEGORY_BUTTONS, getCategory } from '@/services/alerts/categories';
 import { controls } from './controls';
 import { DevControls } from './DevControls';
 import { alerts, deliveries, settingsRequests } from './standIns';
+
+const BUTTON_LABELS = { stop: 'Stop', awake: 'I’m awake' };
 
 /** A strip above the app. Opening it shrinks the app, so that it never covers a control. */
 export function DevPanel(): ReactNode {
   const [open, setOpen] = useState(false);
   const latest = useSyncExternalStore(deliveries.add, () => alerts.delivered.at(-1));
+  const category = latest && getCategory(latest);
   useEffect(() => settingsRequests.add(() => setOpen(true)), []);
   return (
     <aside id="dev-panel" dir="ltr" lang="en" style={PANEL}>
@@ -30,6 +34,18 @@ export function DevPanel(): ReactNode {
           </button>
         )}
       </div>
+      {open && category && (
+        <div
+          style={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 8, padding: 8 }}
+        >
+          {latest.title}
+          {CATEGORY_BUTTONS[category].map((button) => (
+            <button key={button} onClick={() => controls.pressButton(latest.id, button)}>
+              Notification: {BUTTON_LABELS[button]}
+            </button>
+          ))}
+        </div>
+      )}
       {open && <DevControls />}
     </aside>
   );

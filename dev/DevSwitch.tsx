@@ -4,15 +4,25 @@ import { device } from './standIns';
 interface Props {
   label: string;
   getValue(): boolean;
-  /** Must end with a foreground change, on which `getValue` is read again. */
   onChange(value: boolean): void;
+}
+
+/** On a phone, system settings and the position change while the app is in the background. */
+export function emitForegroundChange(): void {
+  device.setForeground(device.isForeground());
 }
 
 export function DevSwitch({ label, getValue, onChange }: Props): ReactNode {
   const value = useSyncExternalStore(device.onForegroundChange, getValue);
+
+  function toggleValue(): void {
+    onChange(!value);
+    emitForegroundChange();
+  }
+
   return (
     <label>
-      <input type="checkbox" checked={value} onChange={() => onChange(!value)} /> {label}
+      <input type="checkbox" checked={value} onChange={toggleValue} /> {label}
     </label>
   );
 }

@@ -5,5 +5,7 @@ import { DevApp } from './DevApp';
 
 // As on a phone, a tab that is not showing leaves the page.
 enableScreens();
+// React Navigation would replace the page's title with each route's name.
+Object.defineProperty(document, 'title', { value: document.title, writable: true });
 Object.assign(window, { dev: controls });
 registerRootComponent(DevApp);

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { expoSoundPlayer } from '@/services/audio/expoSoundPlayer';
-import type { SoundPlayer } from '@/services/audio/SoundPlayer';
+import type { Alert } from '@/services/alerts/AlertScheduler';
 import { createListeners } from '@/services/listeners';
 import type { Services } from '@/services/Services';
 import { MemoryAlerts } from '@/test/support/memoryAlerts';
@@ -8,6 +7,7 @@ import { createBrowserDevice } from './browserDevice';
 import { browserFilePicker } from './browserFilePicker';
 import { createFixedLocation, NEW_YORK } from './fixedLocation';
 import { createMovableClock } from './movableClock';
+import { browserPlayer, isAudible } from './ringer';
 
 const query = new URLSearchParams(window.location.search);
 
@@ -21,44 +21,30 @@ export const location = createFixedLocation(
   query.get('position') ?? NEW_YORK,
   query.get('heading') ?? '20',
 );
-export const alerts = new MemoryAlerts();
-
-export function allowAlerts(granted: boolean): void {
-  alerts.permission = { ...alerts.permission, granted };
-}
+export const alerts = new MemoryAlerts(Number(query.get('capacity') ?? 64));
+export const audibleAlerts = new WeakSet<Alert>();
 
 function fireDue(): void {
-  if (alerts.fireDue(clock.now(), device.isForeground()).length > 0) deliveries.notify();
+  for (const alert of alerts.fireDue(clock.now(), device.isForeground())) {
+    if (isAudible(alert, alerts.permission.doNotDisturbOn === true)) audibleAlerts.add(alert);
+    deliveries.notify();
+  }
 }
 
 // An address turns the plus sign of an offset into a space.
 const now = query.get('now')?.replace(' ', '+');
 if (now) clock.set(Date.parse(now));
-allowAlerts(query.get('alerts') !== 'denied');
+alerts.permission.granted = query.get('alerts') !== 'denied';
 clock.onJump(fireDue);
 setInterval(fireDue, 250);
 
-/** A browser refuses sound until the page has been touched, so the real player waits for that. */
-const player: SoundPlayer = {
-  play(playback) {
-    if (navigator.userActivation.hasBeenActive) return expoSoundPlayer.play(playback);
-    let stop = playback.onEnd;
-    const begin = (): void => void (stop = expoSoundPlayer.play(playback));
-    window.addEventListener('pointerup', begin, { once: true });
-    return () => {
-      window.removeEventListener('pointerup', begin);
-      stop();
-    };
-  },
-};
-
-const { scheduler, access, inbox } = alerts;
+const { scheduler, permissions, notifications } = alerts;
 export const services: Services = {
   scheduler,
-  access,
-  inbox,
+  permissions,
+  notifications,
   location,
-  player,
+  player: browserPlayer,
   device,
   filePicker: browserFilePicker,
   clock,

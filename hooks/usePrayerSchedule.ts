@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { usePlace } from '@/contexts/PlaceContext';
 import { type Interval, intervalAt } from '@/domain/prayer/nextPrayer';
-import type { PrayerDay } from '@/domain/prayer/timetable';
+import type { PrayerDay, PrayerTime } from '@/domain/prayer/timetable';
 import type { CivilDate } from '@/domain/time/civilDate';
 import type { Instant } from '@/domain/time/instant';
 import { dateAt } from '@/domain/time/zone';
@@ -10,6 +10,8 @@ import { useNow } from './useNow';
 export interface PrayerSchedule extends Interval {
   now: Instant;
   today: CivilDate;
+  /** The prayer whose time it is. Null from sunrise to Dhuhr. */
+  current: PrayerTime | null;
   /** Today's times, except that the next prayer's row shows the time being counted down to. */
   rows: PrayerDay;
 }
@@ -20,6 +22,16 @@ export function usePrayerSchedule(): PrayerSchedule {
   return useMemo(() => {
     const today = dateAt(now, timetable.zone);
     const { previous, next } = intervalAt(timetable, now);
-    return { now, today, previous, next, rows: { ...timetable.day(today), [next.prayer]: next } };
+    const hasFajrEnded =
+      previous.prayer === 'fajr' && now >= timetable.day(previous.date).sunrise.at;
+    const current = hasFajrEnded ? null : previous;
+    return {
+      now,
+      today,
+      current,
+      previous,
+      next,
+      rows: { ...timetable.day(today), [next.prayer]: next },
+    };
   }, [timetable, now]);
 }

@@ -13,6 +13,8 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   id: 'Bahasa Indonesia',
 };
 
+export const ARABIC_ATHAN_NAME = 'الأذان';
+
 export const ARABIC_PRAYER_NAMES: Record<Prayer, string> = {
   fajr: 'الفجر',
   sunrise: 'الشروق',
@@ -23,8 +25,8 @@ export const ARABIC_PRAYER_NAMES: Record<Prayer, string> = {
 };
 
 export const CREDITS = [
-  ['astronomy', 'Adhan, Batoul Apps (MIT)'],
-  ['cities', 'GeoNames, geonames.org (CC BY 4.0)'],
+  ['astronomy', 'Adhan, Batoul Apps; Astronomy Engine, Don Cross (MIT)'],
+  ['cities', 'GeoNames, geonames.org (CC BY 4.0); country-coder (ISC)'],
   ['mushaf', 'quran-meta (MIT)'],
   ['declination', 'World Magnetic Model 2025, magvar (MIT)'],
   ['fonts', 'DSEG, keshikan; Scheherazade New, SIL (OFL 1.1)'],

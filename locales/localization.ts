@@ -5,8 +5,8 @@ import { formatPosition } from '@/domain/places/coordinates';
 import type { Locality } from '@/domain/places/place';
 import { isEstimated, type PrayerTime } from '@/domain/prayer/timetable';
 import type { Settings } from '@/domain/settings';
-import { type CivilDate, partsOf, weekdayOf } from '@/domain/time/civilDate';
-import { type Instant, MINUTE } from '@/domain/time/instant';
+import { type CivilDate, partsOf, twoDigits, weekdayOf } from '@/domain/time/civilDate';
+import { type Instant, MINUTE, SECOND } from '@/domain/time/instant';
 import { clockFace } from '@/domain/time/timeOfDay';
 import { type WallTime, wallTimeAt, type Zone } from '@/domain/time/zone';
 import { formatForDisplay, isolateName } from './displayText';
@@ -33,6 +33,8 @@ export interface Localization {
   prayerTime(time: PrayerTime, zone: Zone): string;
   /** In hours and minutes, rounded up. */
   duration(ms: number): string;
+  /** The two largest units, abbreviated, so that it cannot be read as a time of day. */
+  countdown(ms: number): string;
   shortDate(date: CivilDate): string;
   date(date: CivilDate): string;
   fullDate(date: CivilDate): string;
@@ -87,6 +89,13 @@ export async function loadLocalization({
         hours > 0 && t('units.hours', { count: hours }),
         minutes > 0 && t('units.minutes', { count: minutes }),
       ]);
+    },
+    countdown(ms) {
+      const totalSeconds = Math.max(0, Math.ceil(ms / SECOND));
+      const hours = Math.floor(totalSeconds / 3600);
+      const minutes = Math.floor(totalSeconds / 60) % 60;
+      if (hours > 0) return t('units.hoursMinutes', { hours, minutes });
+      return t('units.minutesSeconds', { minutes, seconds: twoDigits(totalSeconds % 60) });
     },
     shortDate: (date) =>
       `${formatDayOfMonth(partsOf(date).day)} ${format.monthsShort[partsOf(date).month - 1]}`,

@@ -1,25 +1,31 @@
-import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { copyFileSync, readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
 // These two paths are internal to the package, so its version is pinned.
 import { setNotificationSounds } from 'expo-notifications/plugin/build/withNotificationsAndroid';
 import { withNotificationsIOS } from 'expo-notifications/plugin/build/withNotificationsIOS';
 import { type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
 
-function soundsIn(folder: string, extension: string): string[] {
-  return readdirSync(join(__dirname, '..', folder))
+function listSounds(directory: string, extension: string): string[] {
+  return readdirSync(join(__dirname, '..', directory))
     .filter((file) => file.endsWith(extension))
-    .map((file) => join(folder, file));
+    .map((file) => join(directory, file));
 }
 
-/** iOS gets the short clips and Android the whole athans. The library's own list goes to both. */
+/** iOS gets the opening clips, and Android the full athans too. The library's own list goes to both. */
 const withAlertSounds: ConfigPlugin = (config) => {
-  const chimes = soundsIn('assets/sounds', '.wav');
-  const clips = soundsIn('assets/sounds/voices', '.wav');
-  const athans = soundsIn('assets/sounds/voices', '.mp3');
+  const chimes = listSounds('assets/sounds', '.wav');
+  const clips = listSounds('assets/sounds/voices', '.wav');
+  const athans = listSounds('assets/sounds/voices', '.mp3');
   return withDangerousMod(withNotificationsIOS(config, { sounds: [...chimes, ...clips] }), [
     'android',
     (android) => {
-      setNotificationSounds(android.modRequest.projectRoot, [...chimes, ...athans]);
+      const { projectRoot, platformProjectRoot } = android.modRequest;
+      setNotificationSounds(projectRoot, [...chimes, ...athans]);
+      // Android ignores extensions, so a clip needs a name that differs from its full athan's.
+      for (const clip of clips) {
+        const resourcePath = `app/src/main/res/raw/${basename(clip, '.wav')}_short.wav`;
+        copyFileSync(join(projectRoot, clip), join(platformProjectRoot, resourcePath));
+      }
       return android;
     },
   ]);

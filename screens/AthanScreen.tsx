@@ -1,66 +1,83 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OccasionDua } from '@/components/adhkar/OccasionDua';
+import { AthanButtons } from '@/components/alerts/AthanButtons';
 import { AthanScene } from '@/components/alerts/AthanScene';
-import { Button } from '@/components/ui/Button';
-import { COLUMN, SPACE } from '@/constants/layout';
+import { AthanTitle } from '@/components/alerts/AthanTitle';
+import { LedTime } from '@/components/clock/LedTime';
+import { Text } from '@/components/ui/Text';
 import { ATHAN } from '@/constants/palette';
 import type { ScreenProps } from '@/constants/routes';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { isTooLate } from '@/domain/alerts/alarm';
+import { usePlace } from '@/contexts/PlaceContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { isTooLate, LATE_LIMIT } from '@/domain/alerts/alarm';
+import { intervalAt } from '@/domain/prayer/nextPrayer';
+import { SKY_FROM } from '@/domain/prayer/skyPhase';
+import { isEstimated } from '@/domain/prayer/timetable';
+import { DAY } from '@/domain/time/instant';
+import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { useNow } from '@/hooks/useNow';
-import { usePlayback } from '@/hooks/usePlayback';
+import { ARABIC_ATHAN_NAME, ARABIC_PRAYER_NAMES } from '@/locales/fixed';
 
 export default function AthanScreen({ navigation, route }: ScreenProps<'Athan'>): ReactNode {
-  const { prayer, at, isTest } = route.params;
-  const { t } = useLocalization();
-  const { bottom } = useSafeAreaInsets();
-  const { playing, play, stop } = usePlayback();
-  const title = t(`prayers.${prayer}`);
-  const tense = isTooLate(at, useNow()) ? 'athan.past' : 'athan.now';
+  const { prayer, at, isTest, lastUsedAt } = route.params;
+  const { playback } = useServices();
+  const { t, place: formatPlace } = useLocalization();
+  const { place, timetable } = usePlace();
+  const calendar = useHijriCalendar();
+  const now = useNow();
 
-  const call = useEffectEvent(() => route.params.play && play({ ...route.params.play, title }));
-  useEffect(() => void call(), [route.params]);
+  const time = intervalAt(timetable, at - DAY / 2, [prayer]).next;
+  // An athan for a prayer that had just passed fires after the prayer's own time.
+  const displayedAt = Math.abs(time.at - at) <= LATE_LIMIT ? time.at : at;
+  const isIftar = prayer === 'maghrib' && calendar.isRamadan(time.date);
+  const isExpired = isTooLate(lastUsedAt, now);
+  const prayerName = t(prayer === 'fajr' ? 'athan.fajr' : `prayers.${prayer}`);
+
+  useEffect(() => playback.stop, [playback]);
+  useEffect(() => {
+    if (!isExpired) return;
+    const isAboveTabs = navigation.getState().index === 1;
+    if (isAboveTabs) navigation.popTo('Tabs', { screen: 'home' });
+    else navigation.goBack();
+  }, [isExpired, navigation]);
 
   return (
     <View style={styles.screen} testID="athan-screen">
       <StatusBar style="light" />
-      <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.scene}>
-        <AthanScene lead={t(isTest ? 'health.test' : tense)} prayer={prayer} at={at} />
-      </ScrollView>
-      <View style={[styles.buttons, { paddingBottom: bottom + SPACE.sm }]}>
-        <Button
-          icon="stop"
-          label={t('athan.stop')}
-          color={ATHAN.button}
-          labelColor={ATHAN.ground}
-          disabled={playing === null}
-          onPress={stop}
-        />
-        <Button
-          look="outlined"
-          icon="dots-circle"
-          label={t('athan.adhkar')}
-          color={ATHAN.button}
-          labelColor={ATHAN.text}
-          onPress={() =>
-            navigation.replace('AdhkarReader', { category: 'afterPrayer', fresh: true })
+      {isTest ? (
+        <AthanScene phase="dusk">
+          <AthanTitle arabicName={ARABIC_ATHAN_NAME} name={t('health.test')} />
+          <Text centred color={ATHAN.text}>
+            {t('athan.testNote')}
+          </Text>
+        </AthanScene>
+      ) : (
+        <AthanScene
+          phase={SKY_FROM[prayer]}
+          footer={
+            <OccasionDua occasion={isIftar ? 'breakingFast' : 'afterAthan'} color={ATHAN.text} />
           }
-        />
-        <Button
-          look="plain"
-          label={t('athan.dismiss')}
-          labelColor={ATHAN.text}
-          onPress={() => navigation.goBack()}
-        />
-      </View>
+        >
+          <Text centred color={ATHAN.text}>
+            {t(isTooLate(at, now) ? 'athan.past' : 'athan.now')}
+          </Text>
+          <AthanTitle
+            arabicName={ARABIC_PRAYER_NAMES[prayer]}
+            name={isIftar ? `${prayerName} · ${t('ramadan.iftar')}` : prayerName}
+          />
+          <LedTime at={displayedAt} size={40} color={ATHAN.led} />
+          <Text centred color={ATHAN.text}>
+            {formatPlace(place)}
+            {isEstimated(time) && ` · ≈ ${t('home.estimated')}`}
+          </Text>
+        </AthanScene>
+      )}
+      <AthanButtons navigation={navigation} route={route} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: ATHAN.ground },
-  scene: { flexGrow: 1 },
-  buttons: { ...COLUMN, gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xl },
-});
+const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: ATHAN.ground } });

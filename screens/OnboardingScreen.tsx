@@ -1,91 +1,98 @@
-import { type ReactNode, use, useState } from 'react';
-import { PermissionIntro } from '@/components/onboarding/PermissionIntro';
-import { LanguageList } from '@/components/settings/LanguageList';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, use, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LocationPicture } from '@/components/onboarding/LocationPicture';
+import { Logo } from '@/components/onboarding/Logo';
+import { StepText } from '@/components/onboarding/StepText';
+import { TodayPreview } from '@/components/onboarding/TodayPreview';
+import { WelcomeStep } from '@/components/onboarding/WelcomeStep';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { Section } from '@/components/ui/Section';
+import { SPACE } from '@/constants/layout';
 import type { ScreenProps } from '@/constants/routes';
-import { useServices } from '@/contexts/ServicesContext';
-import { PlaceContext } from '@/contexts/PlaceContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
+import { PlaceContext } from '@/contexts/PlaceContext';
+import { useServices } from '@/contexts/ServicesContext';
 import { useLocate } from '@/hooks/useLocate';
-import { useSettings } from '@/hooks/useSettings';
+import { updateSettings } from '@/services/actions/settings';
 import { askForAlerts } from '@/services/alerts/askForAlerts';
 
-const [LANGUAGE, LOCATION, ALERTS] = [1, 2, 3];
+const STEPS = { welcome: 1, location: 2, alerts: 3 } as const;
 
-interface Step {
-  content: ReactNode;
-  main: { label: string; disabled?: boolean; onPress(): unknown };
-  other?: { label: string; onPress(): unknown };
+interface StepAction {
+  label: string;
+  disabled?: boolean;
+  isSingleUse?: boolean;
+  onPress(): unknown;
 }
 
 export default function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactNode {
-  const core = useServices();
-  const { t, ...words } = useLocalization();
-  const [, change] = useSettings();
+  const services = useServices();
+  const { store, device } = services;
+  const { t, place: formatPlace } = useLocalization();
   const place = use(PlaceContext)?.place;
-  const { locate: locateDevice, isLocating: locating } = useLocate();
-  async function locate(): Promise<void> {
-    const result = await locateDevice();
+  const { locate, isLocating } = useLocate();
+  const [step, setStep] = useState<number>(STEPS.welcome);
+
+  // Choosing a Place ends the location step, whichever screen it was chosen on.
+  const [lastChosenAt, setLastChosenAt] = useState(place?.updatedAt);
+  if (place && place.updatedAt !== lastChosenAt) {
+    setLastChosenAt(place.updatedAt);
+    setStep(STEPS.alerts);
+  }
+
+  const canGoBack = step > STEPS.welcome;
+  const goBack = useCallback(() => setStep((currentStep) => currentStep - 1), []);
+  useFocusEffect(
+    useCallback(
+      () => (canGoBack ? device.interceptBack(goBack) : undefined),
+      [canGoBack, device, goBack],
+    ),
+  );
+
+  async function selectDevicePosition(): Promise<void> {
+    const result = await locate();
     if (result !== 'located' && result !== 'superseded')
       navigation.navigate('Place', { failure: result });
   }
 
-  const [step, setStep] = useState(LANGUAGE);
-  const [placeSeen, setPlaceSeen] = useState(place);
-  // A new Place ends the location step, whichever screen it was chosen on.
-  if (place !== placeSeen) {
-    setPlaceSeen(place);
-    setStep(ALERTS);
-  }
+  const finishOnboarding = (): Promise<void> => updateSettings(store, { onboarded: true });
 
-  function current(): Step {
-    if (step === LANGUAGE) {
+  function getActions(): { main: StepAction; other?: StepAction } {
+    const proceed = { label: t('common.continue'), onPress: () => setStep(step + 1) };
+    const openSearch = (): void => navigation.navigate('Place');
+    if (step === STEPS.welcome) return { main: proceed };
+    if (step === STEPS.alerts) {
       return {
-        content: (
-          <>
-            <Text>{t('app.tagline')}</Text>
-            <LanguageList title={t('settings.language')} />
-          </>
-        ),
-        main: { label: t('common.continue'), onPress: () => setStep(LOCATION) },
-      };
-    }
-    if (step === LOCATION || !place) {
-      return {
-        content: (
-          <PermissionIntro
-            icon="map-marker-outline"
-            title={t('onboarding.locationTitle')}
-            body={t('onboarding.locationBody')}
-          />
-        ),
         main: {
-          label: t(locating ? 'place.locating' : 'place.useGps'),
-          disabled: locating,
-          onPress: locate,
+          label: t('onboarding.allowAlerts'),
+          onPress: () => askForAlerts(services).then(finishOnboarding),
         },
-        other: { label: t('onboarding.manual'), onPress: () => navigation.navigate('Place') },
+        other: { label: t('common.notNow'), isSingleUse: true, onPress: finishOnboarding },
       };
     }
-    const finish = (): void => change({ onboarded: true });
-    const body = t('onboarding.alertsBody', { place: words.place(place) });
+    if (place)
+      return { main: proceed, other: { label: t('onboarding.change'), onPress: openSearch } };
     return {
-      content: (
-        <PermissionIntro icon="bell-ring-outline" title={t('onboarding.alertsTitle')} body={body} />
-      ),
-      main: { label: t('onboarding.allowAlerts'), onPress: () => askForAlerts(core).then(finish) },
-      other: { label: t('common.notNow'), onPress: finish },
+      main: {
+        label: t(isLocating ? 'place.locating' : 'place.useGps'),
+        disabled: isLocating,
+        onPress: selectDevicePosition,
+      },
+      other: { label: t('onboarding.manual'), onPress: openSearch },
     };
   }
 
-  const { content, main, other } = current();
+  const { main, other } = getActions();
   return (
     <Screen
       title={t('app.name')}
-      onBack={step > LANGUAGE ? () => setStep(step - 1) : undefined}
+      aside={<Logo />}
+      onBack={canGoBack ? goBack : undefined}
+      scrollKey={step}
       footer={
         <>
           {other && <Button look="plain" {...other} />}
@@ -93,8 +100,37 @@ export default function OnboardingScreen({ navigation }: ScreenProps<'Onboarding
         </>
       }
     >
-      <ProgressBar share={step / ALERTS} label={t('onboarding.step', { step, total: ALERTS })} />
-      {content}
+      <ProgressBar
+        share={step / STEPS.alerts}
+        label={t('onboarding.step', { step, total: STEPS.alerts })}
+      />
+      <View style={styles.step}>
+        {step === STEPS.welcome && <WelcomeStep />}
+        {step === STEPS.location && (
+          <>
+            <LocationPicture />
+            <StepText title={t('onboarding.locationTitle')} body={t('onboarding.locationBody')} />
+            {place && (
+              <Section>
+                <Row icon="map-marker" title={formatPlace(place)} subtitle={t('place.current')} />
+              </Section>
+            )}
+          </>
+        )}
+        {step === STEPS.alerts && place && (
+          <>
+            <TodayPreview />
+            <StepText
+              title={t('onboarding.alertsTitle')}
+              body={t('onboarding.alertsBody', { place: formatPlace(place) })}
+            />
+          </>
+        )}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  step: { flexGrow: 1, justifyContent: 'center', gap: SPACE.xl },
+});

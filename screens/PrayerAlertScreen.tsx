@@ -1,22 +1,27 @@
 import type { ReactNode } from 'react';
+import { AlertIssueBanner } from '@/components/alerts/AlertIssueBanner';
 import { BasisLine } from '@/components/alerts/BasisLine';
+import { PrayerOrderBanner } from '@/components/alerts/PrayerOrderBanner';
 import { TestAthanRow } from '@/components/alerts/TestAthanRow';
 import { VoicePicker } from '@/components/alerts/VoicePicker';
+import { WakeMeRow } from '@/components/alerts/WakeMeRow';
+import { PlaceLimitBanner } from '@/components/place/PlaceLimitBanner';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Segmented } from '@/components/ui/Segmented';
 import { StepperRow } from '@/components/ui/StepperRow';
-import { Text } from '@/components/ui/Text';
 import { MODE_ICONS } from '@/constants/icons';
 import type { ScreenProps } from '@/constants/routes';
-import { useServices, useRecord } from '@/contexts/ServicesContext';
-import { usePlace } from '@/contexts/PlaceContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
+import { usePlace } from '@/contexts/PlaceContext';
+import { useRecord, useServices } from '@/contexts/ServicesContext';
 import { modesFor, type PrayerAlert, PRE_MINUTES } from '@/domain/alerts/preferences';
+import { canKeepPlace } from '@/domain/places/savedPlaces';
 import { ADJUST_MINUTES } from '@/domain/prayer/adjustments';
 import { usePrayerSchedule } from '@/hooks/usePrayerSchedule';
 import { updatePrayerAlert } from '@/services/actions/alerts';
 import { setPrayerAdjustment } from '@/services/actions/places';
+import { voiceOf } from '@/services/audio/voices';
 
 export default function PrayerAlertScreen({
   navigation,
@@ -24,14 +29,14 @@ export default function PrayerAlertScreen({
 }: ScreenProps<'PrayerAlert'>): ReactNode {
   const { prayer } = route.params;
   const { store } = useServices();
-  const { t, ...words } = useLocalization();
+  const localization = useLocalization();
+  const { t } = localization;
   const { place } = usePlace();
-  const zone = place.timezone;
+  const canAdjust = canKeepPlace(useRecord('places'), place);
   const time = usePrayerSchedule().rows[prayer];
-  const alerts = useRecord('prayerAlerts');
-  const { mode, voiceId, preMinutes } = alerts[prayer];
+  const { mode, voiceId, athanLength, preMinutes, wakeMe } = useRecord('prayerAlerts')[prayer];
 
-  const change = (changes: Partial<PrayerAlert>): void =>
+  const updateAlert = (changes: Partial<PrayerAlert>): void =>
     void updatePrayerAlert(store, prayer, changes);
   const reminder =
     preMinutes > 0
@@ -41,28 +46,29 @@ export default function PrayerAlertScreen({
   return (
     <Screen
       title={t(`prayers.${prayer}`)}
+      subtitle={localization.prayerTime(time, place.timezone)}
       onBack={navigation.goBack}
-      aside={
-        <Text kind="heading" maxFontSizeMultiplier={1.2}>
-          {words.prayerTime(time, zone)}
-        </Text>
-      }
     >
+      <AlertIssueBanner />
       <BasisLine time={time} />
       <Segmented
         title={t('prayerAlert.alert')}
+        note={t(`prayerAlert.modeHelp.${mode}`)}
         options={modesFor(prayer).map((value) => ({
           value,
           label: t(`prayerAlert.${value}`),
           icon: MODE_ICONS[value],
         }))}
         value={mode}
-        onChange={(value) => change({ mode: value })}
+        onChange={(value) => updateAlert({ mode: value })}
       />
-      {mode === 'athan' && (
-        <VoicePicker prayer={prayer} voiceId={voiceId} onChange={(id) => change({ voiceId: id })} />
-      )}
-      <Section title={t('prayerAlert.timing')}>
+      <Section
+        title={t('prayerAlert.timing')}
+        note={t('prayerAlert.adjustHelp', { place: localization.place(place) })}
+      >
+        {prayer === 'fajr' && mode !== 'silent' && (
+          <WakeMeRow on={wakeMe} onChange={(isOn) => updateAlert({ wakeMe: isOn })} />
+        )}
         <StepperRow
           icon="timer-sand"
           title={t('prayerAlert.remind')}
@@ -70,22 +76,39 @@ export default function PrayerAlertScreen({
           value={preMinutes}
           range={PRE_MINUTES}
           disabled={mode === 'silent'}
-          onChange={(minutes) => change({ preMinutes: minutes })}
+          onChange={(minutes) => updateAlert({ preMinutes: minutes })}
         />
         <StepperRow
           icon="tune-variant"
           title={t('prayerAlert.adjust')}
-          subtitle={t('prayerAlert.calculated', { time: words.time(time.calculatedAt, zone) })}
+          subtitle={t(
+            time.basis === 'mosque' ? 'prayerAlert.mosqueTime' : 'prayerAlert.calculated',
+            {
+              time: localization.time(time.calculatedAt, place.timezone),
+            },
+          )}
           value={place.adjustments[prayer]}
           range={ADJUST_MINUTES}
-          format={words.signed}
+          format={localization.signed}
+          disabled={!canAdjust}
           onChange={(minutes) => setPrayerAdjustment(store, place, prayer, minutes)}
         />
       </Section>
+      <PrayerOrderBanner time={time} />
+      {!canAdjust && <PlaceLimitBanner />}
       {mode === 'athan' && (
-        <Section>
-          <TestAthanRow prayer={prayer} />
-        </Section>
+        <>
+          <VoicePicker
+            title={t('prayerAlert.voice')}
+            prayer={prayer}
+            voiceId={voiceOf(voiceId).id}
+            athanLength={athanLength}
+            onChange={updateAlert}
+          />
+          <Section>
+            <TestAthanRow prayer={prayer} />
+          </Section>
+        </>
       )}
     </Screen>
   );

@@ -1,5 +1,5 @@
-import type { AlertAccess } from './alerts/AlertAccess';
-import type { AlertInbox } from './alerts/AlertInbox';
+import type { NotificationPermissions } from './alerts/NotificationPermissions';
+import type { NotificationEvents } from './alerts/NotificationEvents';
 import type { AlertScheduler } from './alerts/AlertScheduler';
 import type { SoundPlayer } from './audio/SoundPlayer';
 import type { Clock } from './clock/Clock';
@@ -11,8 +11,8 @@ import type { KeyValueStorage } from './store/KeyValueStorage';
 /** All that the app needs of a phone. An entry file hands it in. */
 export interface Services {
   scheduler: AlertScheduler;
-  access: AlertAccess;
-  inbox: AlertInbox;
+  permissions: NotificationPermissions;
+  notifications: NotificationEvents;
   location: LocationSource;
   player: SoundPlayer;
   device: Device;

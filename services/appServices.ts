@@ -1,6 +1,7 @@
 import { preferredLanguage } from '@/domain/language';
 import { memoize } from '@/domain/memoize';
 import { type AlarmSync, createAlarmSync } from './alerts/alarmSync';
+import { createPlaybackController, type PlaybackController } from './audio/playbackController';
 import { appendError, type ErrorLogger } from './errorLog';
 import { createPositionTracker, type PositionTracker } from './location/positionTracker';
 import type { Services } from './Services';
@@ -9,6 +10,7 @@ import { createRecordStore, type RecordStore } from './store/recordStore';
 export interface AppServices extends Services {
   store: RecordStore;
   sync: AlarmSync;
+  playback: PlaybackController;
   positionTracker: PositionTracker;
   logError: ErrorLogger;
 }
@@ -29,6 +31,7 @@ export const getAppServices = memoize((services: Services): AppServices => {
     store,
     logError,
     positionTracker: createPositionTracker(services.location),
-    sync: createAlarmSync(services, store),
+    sync: createAlarmSync({ ...services, store, logError }),
+    playback: createPlaybackController(services, logError),
   };
 });

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useAlertStatus } from '@/hooks/useAlertStatus';
-import { obstaclesIn } from '@/services/alerts/health';
-import { ObstacleBanner } from './ObstacleBanner';
+import { IssueBanner } from './IssueBanner';
 
+/** Shows the worst alert issue, and a mute too, so that it can always be ended. */
 export function AlertIssueBanner(): ReactNode {
-  const status = useAlertStatus();
-  const obstacle = status && obstaclesIn(status)[0];
-  return obstacle && <ObstacleBanner obstacle={obstacle} />;
+  return useAlertStatus()
+    .issues.filter((issue, index) => index === 0 || issue.kind === 'muted')
+    .map((issue) => <IssueBanner key={issue.kind} issue={issue} />);
 }

@@ -2,7 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { MUTE_SPANS, type MuteSpan } from '@/domain/alerts/mute';
+import { usePlace } from '@/contexts/PlaceContext';
+import { createMute, MUTE_SPANS, type MuteSpan } from '@/domain/alerts/mute';
+import { startMute } from '@/services/actions/alerts';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { IconButton } from '../ui/IconButton';
@@ -10,12 +12,13 @@ import { IconButton } from '../ui/IconButton';
 export function MuteButton(): ReactNode {
   const { store, clock } = useServices();
   const { t } = useLocalization();
+  const { timetable } = usePlace();
   const { card, border } = usePalette();
   const [asking, setAsking] = useState(false);
 
   function mute(span: MuteSpan): void {
     setAsking(false);
-    void store.set({ mute: { from: clock.now(), span } });
+    void startMute(store, createMute(span, clock.now(), timetable));
   }
 
   return (
@@ -31,6 +34,7 @@ export function MuteButton(): ReactNode {
           {MUTE_SPANS.map((span) => (
             <Button
               key={span}
+              isSingleUse
               look="outlined"
               label={t(`mute.${span}`)}
               onPress={() => mute(span)}

@@ -1,33 +1,50 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { useServices } from '@/contexts/ServicesContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
+import { usePlace } from '@/contexts/PlaceContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { intervalAt } from '@/domain/prayer/nextPrayer';
 import type { Prayer } from '@/domain/prayer/prayers';
 import { SECOND } from '@/domain/time/instant';
-import { usePrayerSchedule } from '@/hooks/usePrayerSchedule';
-import { sendTestAthan, TEST_DELAY_SECONDS, type TestOutcome } from '@/services/alerts/testAthan';
+import {
+  SEND_DELAY_SECONDS,
+  type SendOutcome,
+  sendTestAthan,
+} from '@/services/alerts/unplannedAlerts';
+import { Announcer } from '../ui/Announcer';
 import { Row } from '../ui/Row';
 
-/** Tests the given prayer's voice, or else the next prayer's. */
+/** Tests the voice of `prayer`, or else of the next prayer. */
 export function TestAthanRow({ prayer }: { prayer?: Prayer }): ReactNode {
-  const core = useServices();
+  const services = useServices();
   const { t } = useLocalization();
-  const { rows, next } = usePrayerSchedule();
-  const [outcome, setOutcome] = useState<TestOutcome | null>(null);
+  const { timetable } = usePlace();
+  const [outcome, setOutcome] = useState<SendOutcome | null>(null);
 
   useEffect(() => {
-    if (outcome !== 'sent') return;
-    const timer = setTimeout(() => setOutcome(null), TEST_DELAY_SECONDS * SECOND);
+    if (outcome === null) return;
+    const resetOutcome = (): void => setOutcome(null);
+    // A sync reads the permission again, so it outdates a refusal.
+    if (outcome !== 'sent') return services.sync.subscribe(resetOutcome);
+    const timer = setTimeout(resetOutcome, SEND_DELAY_SECONDS * SECOND);
     return () => clearTimeout(timer);
-  }, [outcome]);
+  }, [outcome, services]);
+
+  async function sendTest(): Promise<void> {
+    const { next } = intervalAt(timetable, services.clock.now(), prayer && [prayer]);
+    setOutcome(await sendTestAthan(services, next));
+  }
 
   return (
-    <Row
-      icon="bell-ring-outline"
-      title={t('health.test')}
-      subtitle={
-        outcome ? t(`health.${outcome}`) : t('health.testHelp', { seconds: TEST_DELAY_SECONDS })
-      }
-      onPress={() => sendTestAthan(core, prayer ? rows[prayer] : next).then(setOutcome)}
-    />
+    <>
+      <Row
+        icon="bell-ring-outline"
+        title={t('health.test')}
+        subtitle={
+          outcome ? t(`health.${outcome}`) : t('health.testHelp', { seconds: SEND_DELAY_SECONDS })
+        }
+        onPress={sendTest}
+      />
+      {outcome && <Announcer text={t(`health.${outcome}`)} announcesOnMount />}
+    </>
   );
 }

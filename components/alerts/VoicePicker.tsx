@@ -1,55 +1,67 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '@/constants/layout';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
 import { useLocalization } from '@/contexts/LocalizationContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { ATHAN_LENGTHS, type AthanLength } from '@/domain/alerts/preferences';
 import type { Prayer } from '@/domain/prayer/prayers';
 import { usePlayback } from '@/hooks/usePlayback';
-import { athanFile, voiceOf, VOICES } from '@/services/audio/voices';
-import { ChoiceRow } from '../ui/ChoiceRow';
-import { IconButton } from '../ui/IconButton';
+import { getAthanSound, VOICES } from '@/services/audio/voices';
+import { ChoiceRowWithButton } from '../ui/ChoiceRowWithButton';
 import { Section } from '../ui/Section';
+import { Segmented } from '../ui/Segmented';
 
 interface Props {
+  title: string;
+  /** The prayer whose variant is previewed. */
   prayer: Prayer;
-  voiceId: string;
-  onChange(voiceId: string): void;
+  /** Null where the prayers that this picker sets differ. */
+  voiceId: string | null;
+  athanLength: AthanLength | null;
+  onChange(changes: { voiceId: string } | { athanLength: AthanLength }): void;
 }
 
-export function VoicePicker({ prayer, voiceId, onChange }: Props): ReactNode {
+export function VoicePicker({ title, prayer, voiceId, athanLength, onChange }: Props): ReactNode {
+  const { playback } = useServices();
   const { t } = useLocalization();
-  const { playing, play, stop } = usePlayback();
+  const playingFile = usePlayback()?.sound.file;
+  const stopPreview = useCallback(() => {
+    if (playback.getCurrent()?.occasion === 'preview') playback.stop();
+  }, [playback]);
+  useFocusEffect(useCallback(() => stopPreview, [stopPreview]));
+
   return (
-    <Section title={t('prayerAlert.voice')} role="radiogroup">
-      {VOICES.map(({ id, labelKey, credit, fajrFile }) => {
-        const voice = t(labelKey);
-        const file = athanFile(id, prayer);
-        const heard = playing === file;
-        const notes = [!credit && t('voices.synthesised'), fajrFile && t('voices.hasFajr')];
-        return (
-          <View key={id} style={styles.voice}>
-            <IconButton
-              tinted
-              icon={heard ? 'stop' : 'play'}
-              label={t(heard ? 'voices.stopPreview' : 'voices.preview', { voice })}
-              onPress={() => (heard ? stop() : play({ file, occasion: 'preview', title: voice }))}
-              style={styles.preview}
-            />
-            <ChoiceRow
+    <>
+      <Section title={title} role="radiogroup">
+        {VOICES.map(({ id, labelKey, credit, fajrFile }) => {
+          const voice = t(labelKey);
+          const sound = getAthanSound({ voiceId: id, athanLength: athanLength ?? 'full' }, prayer);
+          const isPlaying = playingFile === sound.file;
+          const notes = [!credit && t('voices.synthesised'), fajrFile && t('voices.hasFajr')];
+          return (
+            <ChoiceRowWithButton
+              key={id}
               title={voice}
               subtitle={notes.filter(Boolean).join(' · ')}
-              chosen={id === voiceOf(voiceId).id}
-              onPress={() => onChange(id)}
-              style={styles.choice}
+              chosen={id === voiceId}
+              onPress={() => onChange({ voiceId: id })}
+              button={{
+                icon: isPlaying ? 'stop' : 'play',
+                label: t(isPlaying ? 'voices.stopPreview' : 'voices.preview', { voice }),
+                onPress: isPlaying
+                  ? stopPreview
+                  : () => playback.play({ sound, occasion: 'preview', title: voice }),
+              }}
             />
-          </View>
-        );
-      })}
-    </Section>
+          );
+        })}
+      </Section>
+      <Segmented
+        title={t('prayerAlert.length')}
+        note={t('prayerAlert.lengthHelp')}
+        options={ATHAN_LENGTHS.map((value) => ({ value, label: t(`prayerAlert.${value}`) }))}
+        value={athanLength}
+        onChange={(value) => onChange({ athanLength: value })}
+      />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  voice: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACE.md },
-  preview: { borderRadius: RADIUS.sm },
-  choice: { flex: 1, minHeight: 68 },
-});

@@ -23,16 +23,16 @@ function ogee(width: number, height: number, inset: number): string {
 /** The board: a drawn arch on a body that grows with what it holds. */
 export function Arch({ width, children }: PropsWithChildren<{ width: number }>): ReactNode {
   const { board } = usePalette();
-  const rise = Math.round(width * 0.35);
+  const rise = Math.round(width * 0.3);
   return (
-    <View style={[styles.arch, { width, paddingTop: rise * 0.3 }]}>
+    <View style={[styles.arch, { width, paddingTop: rise * 0.27 }]}>
       <Svg aria-hidden width={width} height={rise + 1} style={styles.cap}>
         <Path d={ogee(width, rise, EDGE / 2)} fill={board} stroke={BOARD.gold} strokeWidth={EDGE} />
         <Path d={ogee(width, rise, INLAY + 0.5)} fill="none" stroke={BOARD.inlay} />
       </Svg>
       <View style={[styles.body, { top: rise, backgroundColor: board }]} />
       <View style={[styles.inlay, { top: rise }]} />
-      <View style={[styles.crest, { height: rise * 0.34 }]}>
+      <View style={[styles.crest, { height: rise * 0.26 }]}>
         <Icon name="star-crescent" size={20} color={BOARD.gold} />
       </View>
       {children}
@@ -41,7 +41,7 @@ export function Arch({ width, children }: PropsWithChildren<{ width: number }>):
 }
 
 const styles = StyleSheet.create({
-  arch: { flexGrow: 1, alignSelf: 'center', padding: SPACE.lg + EDGE },
+  arch: { flexGrow: 1, alignSelf: 'center', gap: SPACE.sm, padding: SPACE.lg + EDGE },
   cap: { position: 'absolute', top: 0, left: 0 },
   body: {
     position: 'absolute',

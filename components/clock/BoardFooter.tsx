@@ -1,40 +1,45 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '@/constants/layout';
+import { StyleSheet } from 'react-native';
 import { BOARD } from '@/constants/palette';
-import { usePlace } from '@/contexts/PlaceContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
+import { usePlace } from '@/contexts/PlaceContext';
+import { haveSameOffset } from '@/domain/places/travel';
+import { formatZoneName } from '@/domain/places/zoneNames';
 import { isEstimated } from '@/domain/prayer/timetable';
-import { offsetAt } from '@/domain/time/zone';
-import { useAlertReach } from '@/hooks/useAlertReach';
-import type { PrayerSchedule } from '@/hooks/usePrayerSchedule';
+import { useAlertStatus } from '@/hooks/useAlertStatus';
+import { useAlertStatusText } from '@/hooks/useAlertStatusText';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
+import type { PrayerSchedule } from '@/hooks/usePrayerSchedule';
+import { useTimesSource } from '@/hooks/useTimesSource';
 import { Text } from '../ui/Text';
 
-export function BoardFooter({ schedule: { now, rows } }: { schedule: PrayerSchedule }): ReactNode {
-  const { t } = useLocalization();
+export function BoardFooter({
+  schedule: { now, today, rows },
+}: {
+  schedule: PrayerSchedule;
+}): ReactNode {
+  const { t, place: formatPlace, isolateName } = useLocalization();
+  const { place } = usePlace();
   const deviceZone = useDeviceLocale('zone');
-  const { zone, methodId } = usePlace().timetable;
-  const reach = useAlertReach();
+  const timesSource = useTimesSource(today);
+  const coverage = useAlertStatusText().formatCoverage(useAlertStatus());
+  // The town's name is translated, which an IANA name is not.
+  const zoneName =
+    place.name === ''
+      ? isolateName(formatZoneName(place.timezone))
+      : formatPlace({ ...place, label: null });
   const lines = [
     Object.values(rows).some(isEstimated) && `≈ ${t('home.estimated')}`,
-    offsetAt(now, zone) !== offsetAt(now, deviceZone) && t('home.zone', { zone }),
-    [t(`methods.${methodId}`), reach].filter(Boolean).join(' · '),
+    !haveSameOffset(place.timezone, deviceZone, now) && t('home.zone', { zone: zoneName }),
+    [timesSource, coverage].filter(Boolean).join(' · '),
   ];
-  return (
-    <View style={styles.footer}>
-      {lines
-        .filter((line) => line !== false)
-        .map((line) => (
-          <Text key={line} centred color={BOARD.secondary} style={styles.line}>
-            {line}
-          </Text>
-        ))}
-    </View>
-  );
+  return lines
+    .filter((line) => line !== false)
+    .map((line, index) => (
+      <Text key={index} centred color={BOARD.secondary} style={styles.line}>
+        {line}
+      </Text>
+    ));
 }
 
-const styles = StyleSheet.create({
-  footer: { gap: 2, paddingTop: SPACE.sm },
-  line: { fontSize: 12 },
-});
+const styles = StyleSheet.create({ line: { fontSize: 12 } });

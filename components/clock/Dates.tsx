@@ -1,37 +1,34 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '@/constants/layout';
+import { View } from 'react-native';
 import { BOARD } from '@/constants/palette';
-import { useSetting } from '@/contexts/ServicesContext';
-import { usePlace } from '@/contexts/PlaceContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { hijriOf } from '@/domain/calendar/hijri';
+import { usePlace } from '@/contexts/PlaceContext';
+import { addDays } from '@/domain/time/civilDate';
+import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import type { PrayerSchedule } from '@/hooks/usePrayerSchedule';
 import { Text } from '../ui/Text';
 
 export function Dates({ schedule: { today, now } }: { schedule: PrayerSchedule }): ReactNode {
-  const words = useLocalization();
-  const hijriOffset = useSetting('hijriOffset');
+  const { t, hijri, fullDate } = useLocalization();
+  const calendar = useHijriCalendar();
   const { maghrib } = usePlace().timetable.day(today);
-  const hijri = hijriOf(today, hijriOffset);
-  const tonight = now >= maghrib.at && hijriOf(today, hijriOffset + 1);
+  const hijriDate = calendar.getHijriDate(today);
+  const tonightDate = now >= maghrib.at && calendar.getHijriDate(addDays(today, 1));
   return (
-    <View style={styles.dates}>
-      {hijri && (
+    <View>
+      {hijriDate && (
         <Text kind="label" centred color={BOARD.hijri}>
-          {words.hijri(hijri)}
+          {hijri(hijriDate)}
         </Text>
       )}
       <Text kind="secondary" centred color={BOARD.secondary}>
-        {words.fullDate(today)}
+        {fullDate(today)}
       </Text>
-      {tonight && (
+      {tonightDate && (
         <Text kind="caption" centred color={BOARD.hijri}>
-          {words.t('home.tonight', { date: words.hijri(tonight) })}
+          {t('home.tonight', { date: hijri(tonightDate) })}
         </Text>
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ dates: { gap: 2, paddingVertical: SPACE.md } });

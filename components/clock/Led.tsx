@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FONTS } from '@/constants/type';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { usePlatformUi } from '@/contexts/PlatformContext';
@@ -16,7 +16,7 @@ const LARGE_SIZE = 40;
 
 /** Seven-segment digits over their unlit segments, or plain numerals if the user chose those. */
 export function Led({ digits, size, color }: Props): ReactNode {
-  const { Text } = usePlatformUi();
+  const { Text, DirectedView } = usePlatformUi();
   const { plainNumerals, formatForDisplay } = useLocalization();
   const metrics = { fontSize: size, lineHeight: Math.round(size * 1.2), color };
 
@@ -29,21 +29,21 @@ export function Led({ digits, size, color }: Props): ReactNode {
   }
 
   const glow = { textShadowColor: `${color}80`, textShadowRadius: size / 4 };
-  const unlitOpacity = size < LARGE_SIZE ? 0.035 : 0.07;
+  const unlitOpacity = size < LARGE_SIZE ? 0.03 : 0.06;
   return (
-    <View aria-hidden>
+    <DirectedView direction="ltr" aria-hidden>
       <Text allowFontScaling={false} style={[styles.segments, metrics, styles.lit, glow]}>
         {digits}
       </Text>
       <Text allowFontScaling={false} style={[styles.segments, metrics, { opacity: unlitOpacity }]}>
-        {digits.replace(/\d/g, '8')}
+        {digits.replace(/\d+/g, '88')}
       </Text>
-    </View>
+    </DirectedView>
   );
 }
 
 const styles = StyleSheet.create({
   plain: { fontWeight: '700', fontVariant: ['tabular-nums'] },
-  segments: { fontFamily: FONTS.led, textAlign: 'center' },
+  segments: { fontFamily: FONTS.led, textAlign: 'right' },
   lit: { position: 'absolute', width: '100%', zIndex: 1 },
 });

@@ -6,7 +6,7 @@ import { twoDigits } from '@/domain/time/civilDate';
 import { type Instant, MINUTE, SECOND } from '@/domain/time/instant';
 import { wallTimeAt } from '@/domain/time/zone';
 import { Directed } from '../ui/Directed';
-import { Text } from '../ui/Text';
+import { DayPeriod } from './DayPeriod';
 import { Led } from './Led';
 
 interface Props {
@@ -22,7 +22,8 @@ export function LedTime({ at, size, color, withSeconds }: Props): ReactNode {
   const { digits, period } = words.face(time);
   return (
     <Directed
-      direction="ltr"
+      // Seconds follow minutes from left to right in every language.
+      direction={withSeconds ? 'ltr' : words.direction}
       accessible
       role="img"
       aria-label={words.wallTime(time)}
@@ -31,16 +32,7 @@ export function LedTime({ at, size, color, withSeconds }: Props): ReactNode {
       <Led digits={digits} size={size} color={color} />
       {(period !== null || withSeconds) && (
         <View style={styles.aside}>
-          {period !== null && (
-            <Text
-              kind="label"
-              allowFontScaling={false}
-              color={color}
-              style={{ fontSize: size > 30 ? 15 : 11 }}
-            >
-              {period}
-            </Text>
-          )}
+          {period !== null && <DayPeriod text={period} digitSize={size} color={color} />}
           {withSeconds && (
             <Led digits={twoDigits((at % MINUTE) / SECOND)} size={size * 0.4} color={color} />
           )}

@@ -1,95 +1,89 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { MODE_ICONS, PRAYER_ICONS } from '@/constants/icons';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { BOARD } from '@/constants/palette';
-import { useRecord } from '@/contexts/ServicesContext';
-import { usePlace } from '@/contexts/PlaceContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import type { Prayer } from '@/domain/prayer/prayers';
-import { isEstimated } from '@/domain/prayer/timetable';
-import type { PrayerSchedule } from '@/hooks/usePrayerSchedule';
+import { useWindowMetrics } from '@/contexts/WindowContext';
+import type { PrayerRowContent } from '@/hooks/usePrayerRows';
 import { ARABIC_PRAYER_NAMES } from '@/locales/fixed';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { LedTime } from './LedTime';
-import { TimeLeft } from './TimeLeft';
+import { DayPeriod } from './DayPeriod';
+import { Led } from './Led';
 
 /** Narrower than this, a row has no room for the prayer's Arabic name as well. */
 const TWO_NAMES_WIDTH = 385;
 
 /** The largest `fontScale` at which a time still fits a row on a 320 pt screen. */
-const MAX_LED_SCALE = 1.8;
+const MAX_TIME_SCALE = 2;
 
-export function PrayerRow({
-  prayer,
-  schedule,
-}: {
-  prayer: Prayer;
-  schedule: PrayerSchedule;
-}): ReactNode {
+export const PrayerRow = memo(function PrayerRow(row: PrayerRowContent): ReactNode {
+  const { prayer, period, isCurrent, isNext } = row;
   const navigation = useNavigation();
-  const { t, ...words } = useLocalization();
-  const { place } = usePlace();
-  const { mode } = useRecord('prayerAlerts')[prayer];
-  const { width, fontScale } = useWindowDimensions();
-
-  const ledSize = (words.clock24 ? 23 : 19) * Math.min(fontScale, MAX_LED_SCALE);
-  const time = schedule.rows[prayer];
-  const isNext = time === schedule.next;
+  const { t, direction } = useLocalization();
+  const { width, fontScale } = useWindowMetrics();
+  const timeSize = (period === null ? 23 : 21) * Math.min(fontScale, MAX_TIME_SCALE);
   const color = isNext ? BOARD.next : BOARD.prayer;
-  const name = t(`prayers.${prayer}`);
-  const sentence = words.list([
-    t('home.row', {
-      prayer: name,
-      time: words.time(time.at, place.timezone),
-      mode: t(`prayerAlert.${mode}`),
-    }),
-    isEstimated(time) && t('home.estimated'),
-    isNext && t('home.rowNext', { time: words.duration(time.at - schedule.now) }),
-  ]);
 
   return (
     <Touchable
       testID={`prayer-row-${prayer}`}
-      aria-label={sentence}
+      aria-label={row.accessibleName}
       onPress={() => navigation.navigate('PrayerAlert', { prayer })}
-      style={[styles.row, isNext && styles.next]}
+      style={[styles.row, isCurrent && styles.current, isNext && styles.next]}
     >
-      <View aria-hidden style={styles.line}>
-        <View style={styles.names}>
-          <Icon name={PRAYER_ICONS[prayer]} size={20} color={isNext ? BOARD.next : BOARD.gold} />
-          <Text kind="label" color={BOARD.text} style={styles.name}>
-            {name}
+      <View aria-hidden style={styles.names}>
+        <Icon name={PRAYER_ICONS[prayer]} size={20} color={isNext ? BOARD.next : BOARD.gold} />
+        <Text kind="label" color={BOARD.text} style={styles.name}>
+          {t(`prayers.${prayer}`)}
+        </Text>
+        {direction === 'ltr' && width / fontScale >= TWO_NAMES_WIDTH && (
+          <Text kind="arabic" color={BOARD.secondary} style={styles.arabic}>
+            {ARABIC_PRAYER_NAMES[prayer]}
           </Text>
-          {words.direction === 'ltr' && width / fontScale >= TWO_NAMES_WIDTH && (
-            <Text kind="arabic" color={BOARD.secondary} style={styles.arabic}>
-              {ARABIC_PRAYER_NAMES[prayer]}
-            </Text>
-          )}
-        </View>
-        <View style={styles.time}>
-          {isEstimated(time) && <Text color={color}>≈</Text>}
-          <LedTime at={time.at} size={ledSize} color={color} />
-          <Icon name={MODE_ICONS[mode]} size={18} color={BOARD.secondary} />
-        </View>
+        )}
       </View>
-      {isNext && <TimeLeft schedule={schedule} />}
+      <View aria-hidden style={styles.time}>
+        {row.isEstimated && <Text color={color}>≈</Text>}
+        <Led digits={row.digits} size={timeSize} color={color} />
+        {period !== null && <DayPeriod text={period} digitSize={timeSize} color={color} />}
+        <Icon name={MODE_ICONS[row.mode]} size={18} color={BOARD.secondary} />
+      </View>
+      {(row.notes !== '' || row.congregationTime !== null) && (
+        <View aria-hidden style={styles.notes}>
+          <Text kind="caption" color={isCurrent ? BOARD.hijri : BOARD.secondary}>
+            {row.notes}
+          </Text>
+          <Text kind="caption" color={BOARD.secondary}>
+            {row.congregationTime}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
     flexGrow: 1,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.sm,
     paddingHorizontal: SPACE.sm,
-    paddingVertical: SPACE.xs,
+    paddingVertical: 2,
     borderWidth: 1,
     borderColor: 'transparent',
     borderTopColor: BOARD.rule,
+  },
+  current: {
+    borderTopColor: 'transparent',
+    borderRadius: RADIUS.sm,
+    backgroundColor: BOARD.currentGround,
   },
   next: {
     borderColor: BOARD.nextBorder,
@@ -97,9 +91,18 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sm,
     backgroundColor: BOARD.nextGround,
   },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: SPACE.sm },
   names: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1 },
   name: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.sm },
-  arabic: { fontSize: 20, lineHeight: 34 },
-  time: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  arabic: { fontSize: 20, lineHeight: 32 },
+  time: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  notes: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+    paddingStart: 28,
+    paddingEnd: 22,
+    paddingBottom: 2,
+  },
 });

@@ -1,36 +1,31 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { COLUMN, SPACE, TARGET } from '@/constants/layout';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLUMN, RADIUS, SPACE } from '@/constants/layout';
 import type { TabName } from '@/constants/routes';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { usePalette } from '@/contexts/ThemeContext';
+import { useWindowMetrics } from '@/contexts/WindowContext';
 import { TabButton } from './TabButton';
+import { getTabLayout } from './tabLayout';
 
-/** Shows the labels only if the widest one fits `tabWidth`. */
+const END_PADDING = 6;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useLocalization();
   const palette = usePalette();
-  const { width } = useWindowDimensions();
-  const [labelWidths, setLabelWidths] = useState<Record<string, number>>({});
-
+  const { width, fontScale } = useWindowMetrics();
+  const names = state.routeNames as TabName[];
   const barWidth = Math.min(width - SPACE.sm, COLUMN.maxWidth);
-  const paddedTabWidth = (barWidth - SPACE.lg) / state.routes.length;
-  const tabWidth = Math.max(TARGET, paddedTabWidth);
-  // Without end padding, the bar's rounded corners would clip the first and last label.
-  const hasEndPadding = paddedTabWidth >= TARGET;
-  const widths = Object.values(labelWidths);
-  const allLabelsFit =
-    hasEndPadding && widths.length > 0 && Math.max(...widths) + SPACE.xs <= tabWidth;
+  const labels = names.map((name) => t(`tabs.${name}`));
+  const { labelSize, weights, showsAllLabels } = getTabLayout(
+    labels,
+    barWidth - 2 * (END_PADDING + 1),
+    fontScale,
+  );
 
   function openTab(name: TabName): void {
     navigation.navigate(name);
-  }
-
-  function saveLabelWidth(name: TabName, labelWidth: number): void {
-    // A hidden screen reports a width of 0, which must not replace the measured width.
-    if (labelWidth === 0) return;
-    setLabelWidths((previous) =>
-      previous[name] === labelWidth ? previous : { ...previous, [name]: labelWidth },
-    );
   }
 
   return (
@@ -38,24 +33,24 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       role="tablist"
       style={[
         styles.bar,
+        showsAllLabels && styles.padded,
         {
           width: barWidth,
-          marginBottom: Math.max(insets.bottom, SPACE.md),
+          marginBottom: Math.max(insets.bottom, SPACE.sm),
           backgroundColor: palette.sheet,
           borderColor: palette.border,
           boxShadow: `0 4px 12px ${palette.shadow}`,
         },
       ]}
     >
-      {state.routes.map((route, index) => (
+      {names.map((name, index) => (
         <TabButton
-          key={route.key}
-          name={route.name as TabName}
-          width={tabWidth}
+          key={name}
+          name={name}
+          weight={weights[index]}
           isFocused={index === state.index}
-          isLabelVisible={allLabelsFit}
+          labelSize={showsAllLabels || index === state.index ? labelSize : null}
           onPress={openTab}
-          onLabelLayout={saveLabelWidth}
         />
       ))}
     </View>
@@ -65,11 +60,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    justifyContent: 'center',
     alignSelf: 'center',
     marginTop: SPACE.xs,
     borderWidth: 1,
-    borderRadius: 32,
-    overflow: 'hidden',
+    borderRadius: RADIUS.lg,
   },
+  padded: { paddingHorizontal: END_PADDING, borderRadius: RADIUS.pill },
 });

@@ -1,30 +1,28 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { TAB_ICONS } from '@/constants/icons';
 import type { TabName } from '@/constants/routes';
-import { usePalette } from '@/contexts/ThemeContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
+import { usePalette } from '@/contexts/ThemeContext';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { TabIcon } from './TabIcon';
 
 interface Props {
   name: TabName;
-  width: number;
+  weight: number | undefined;
   isFocused: boolean;
-  /** When false the label is still laid out, so that `onLabelLayout` reports its width. */
-  isLabelVisible: boolean;
+  /** Null hides the label. */
+  labelSize: number | null;
   onPress(name: TabName): void;
-  onLabelLayout(name: TabName, labelWidth: number): void;
 }
 
-export function TabButton({
+export const TabButton = memo(function TabButton({
   name,
-  width,
+  weight,
   isFocused,
-  isLabelVisible,
+  labelSize,
   onPress,
-  onLabelLayout,
 }: Props): ReactNode {
   const { t } = useLocalization();
   const palette = usePalette();
@@ -37,42 +35,27 @@ export function TabButton({
       aria-label={label}
       aria-selected={isFocused}
       onPress={() => onPress(name)}
-      style={[styles.button, { width }, isLabelVisible && styles.withLabel]}
+      style={[styles.button, { flex: weight }]}
     >
       <TabIcon name={TAB_ICONS[name]} color={color} focused={isFocused} />
-      <View aria-hidden style={[styles.labelContainer, !isLabelVisible && styles.hidden]}>
+      {labelSize !== null && (
         <Text
+          aria-hidden
+          centred
+          allowFontScaling={false}
           color={color}
-          maxFontSizeMultiplier={1.4}
-          onLayout={(event) => onLabelLayout(name, event.nativeEvent.layout.width)}
-          style={styles.label}
+          style={[styles.label, isFocused && styles.focusedLabel, { fontSize: labelSize }]}
         >
           {label}
         </Text>
-      </View>
-      {isFocused && <View style={[styles.indicator, { backgroundColor: color }]} />}
+      )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  button: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    flexShrink: 1,
-    minWidth: 0,
-    height: 62,
-  },
-  withLabel: { paddingBottom: 14 },
-  labelContainer: {
-    position: 'absolute',
-    top: 38,
-    left: -100,
-    right: -100,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-  hidden: { opacity: 0 },
-  label: { fontSize: 10, lineHeight: 14, fontWeight: '500' },
-  indicator: { position: 'absolute', bottom: 4, width: 4, height: 4, borderRadius: 2 },
+  button: { alignItems: 'center', justifyContent: 'center', height: 60, paddingTop: 2 },
+  // Wider than its tab, so that a label can never wrap or be cut.
+  label: { width: 100, maxWidth: 100, lineHeight: 20, fontWeight: '500', pointerEvents: 'none' },
+  focusedLabel: { fontWeight: '700' },
 });

@@ -21,7 +21,7 @@ export function PlacePill(): ReactNode {
       style={[styles.pill, { backgroundColor: card, borderColor: border }]}
     >
       <Icon name="map-marker" size={18} color={primary} />
-      <Text kind="label" centred style={styles.name}>
+      <Text kind="label" centred numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.name}>
         {place}
       </Text>
       <Icon name="chevron-down" size={18} />

@@ -5,10 +5,9 @@ import { SKYLINE, SKYLINE_PATH } from '@/constants/skyline';
 interface Props {
   height: number;
   color: string;
-  opacity?: number;
 }
 
-export function Mosque({ height, color, opacity }: Props): ReactNode {
+export function Mosque({ height, color }: Props): ReactNode {
   return (
     <Svg
       aria-hidden
@@ -17,7 +16,7 @@ export function Mosque({ height, color, opacity }: Props): ReactNode {
       viewBox={`0 0 ${SKYLINE.width} ${SKYLINE.height}`}
       preserveAspectRatio="xMidYMax meet"
     >
-      <Path d={SKYLINE_PATH} fill={color} opacity={opacity} />
+      <Path d={SKYLINE_PATH} fill={color} />
     </Svg>
   );
 }

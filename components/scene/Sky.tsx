@@ -1,19 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useSkyPhase } from '@/hooks/useSkyPhase';
 import { Mosque } from './Mosque';
 import { Stars } from './Stars';
 
-interface Props {
-  mosqueHeight: number;
-  /** For a sky that text is read against. */
-  faint?: boolean;
-}
-
-/** Fills its parent with the sky of the hour, fading into the ground. */
-export const Sky = memo(function Sky({ mosqueHeight, faint }: Props): ReactNode {
+/** Home's backdrop: the sky of the hour, fading into the ground. */
+export function Sky({ height }: { height: number }): ReactNode {
   const palette = usePalette();
   const phase = useSkyPhase();
   const { colors, mosque } = palette.sky[phase];
@@ -21,12 +15,20 @@ export const Sky = memo(function Sky({ mosqueHeight, faint }: Props): ReactNode 
     <LinearGradient
       colors={[...colors, palette.ground]}
       locations={[0, 0.7, 1]}
-      style={[StyleSheet.absoluteFill, styles.sky]}
+      style={[styles.sky, { height }]}
     >
-      {phase === 'night' && !faint && <Stars />}
-      <Mosque height={mosqueHeight} color={mosque} opacity={faint ? 0.45 : 1} />
+      {phase === 'night' && <Stars />}
+      <Mosque height={180} color={mosque} />
     </LinearGradient>
   );
-});
+}
 
-const styles = StyleSheet.create({ sky: { justifyContent: 'flex-end', overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  sky: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+  },
+});

@@ -1,40 +1,31 @@
 import { type ReactNode, useState } from 'react';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useLocalization } from '@/contexts/LocalizationContext';
+import { clearAllData } from '@/services/actions/clearAllData';
 import { Confirm } from '../ui/Confirm';
 import { Row } from '../ui/Row';
 
 export function ClearDataRow(): ReactNode {
-  const { sync } = useServices();
+  const services = useServices();
   const { t } = useLocalization();
   const { danger } = usePalette();
-  const [stage, setStage] = useState<'idle' | 'asking' | 'failed'>('idle');
-
-  function clear(): void {
-    sync.clearAll().catch(() => {
-      setStage('failed');
-      // The records are still there, so their alarms must be too.
-      void sync.run();
-    });
-  }
-
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <Row
         icon="trash-can-outline"
         title={t('settings.clear')}
-        subtitle={stage === 'failed' ? t('settings.clearFailed') : undefined}
         color={danger}
-        onPress={() => setStage('asking')}
+        onPress={() => setIsConfirming(true)}
       />
-      {stage === 'asking' && (
+      {isConfirming && (
         <Confirm
           title={t('settings.clearTitle')}
           body={t('settings.clearBody')}
           action={t('settings.clearConfirm')}
-          onConfirm={clear}
-          onClose={() => setStage('idle')}
+          onConfirm={() => clearAllData(services)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

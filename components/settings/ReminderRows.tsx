@@ -3,7 +3,7 @@ import { CATEGORY_ICONS } from '@/constants/icons';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { usePlatformUi } from '@/contexts/PlatformContext';
 import { useServices, useSetting } from '@/contexts/ServicesContext';
-import type { RemindedCategory } from '@/domain/alerts/reasons';
+import type { RemindedCategory } from '@/domain/alerts/events';
 import { setReminderEnabled, updateSettings } from '@/services/actions/settings';
 import { Row } from '../ui/Row';
 import { SwitchRow } from '../ui/SwitchRow';

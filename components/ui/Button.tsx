@@ -12,6 +12,7 @@ interface Props extends TouchableProps {
   look?: 'filled' | 'outlined' | 'plain';
   color?: string;
   labelColor?: string;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -20,6 +21,7 @@ export function Button({
   look = 'filled',
   color,
   labelColor,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: Props): ReactNode {
@@ -34,7 +36,13 @@ export function Button({
   return (
     <Touchable {...props} style={[styles.button, looks[look], style]}>
       {icon && <Icon name={icon} color={ink} />}
-      <Text kind="label" centred color={ink} style={styles.label}>
+      <Text
+        kind="label"
+        centred
+        color={ink}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
 
+import { TasbihIcon } from './TasbihIcon';
+
 const CHEVRONS = {
   ltr: { back: 'chevron-left', onward: 'chevron-right' },
   rtl: { back: 'chevron-right', onward: 'chevron-left' },
 } as const;
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap | 'back' | 'onward';
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap | 'back' | 'onward' | 'tasbih';
 
 interface Props {
   name: IconName;
@@ -19,6 +21,7 @@ interface Props {
 export function Icon({ name, size = 22, color }: Props): ReactNode {
   const palette = usePalette();
   const { direction } = useLocalization();
+  if (name === 'tasbih') return <TasbihIcon size={size} color={color ?? palette.text} />;
   const glyph = name === 'back' || name === 'onward' ? CHEVRONS[direction][name] : name;
   return (
     <MaterialCommunityIcons aria-hidden name={glyph} size={size} color={color ?? palette.text} />

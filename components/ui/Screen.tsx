@@ -10,13 +10,22 @@ import { StoreBanner } from './StoreBanner';
 interface Props extends PropsWithChildren, HeaderProps {
   /** False where the children bring their own list. */
   scrolls?: boolean;
+  /** A change of value resets the scroll position. */
+  scrollKey?: string | number;
   /** Stays in view above the rest, where the screen has room for that. */
   pinned?: ReactNode;
   /** Stays under the thumb while the rest scrolls. */
   footer?: ReactNode;
 }
 
-export function Screen({ scrolls = true, pinned, footer, children, ...header }: Props): ReactNode {
+export function Screen({
+  scrolls = true,
+  scrollKey,
+  pinned,
+  footer,
+  children,
+  ...header
+}: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const { height, fontScale } = useWindowMetrics();
   const { ScrollView } = usePlatformUi();
@@ -31,6 +40,7 @@ export function Screen({ scrolls = true, pinned, footer, children, ...header }: 
       {roomy && pinned && <View style={[styles.band, styles.pinned]}>{pinned}</View>}
       {scrolls ? (
         <ScrollView
+          key={scrollKey}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[CONTENT, styles.content, !footer && clearOfHomeBar]}
         >
@@ -49,6 +59,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1 },
   band: { ...COLUMN, paddingHorizontal: SPACE.lg },
-  pinned: { paddingVertical: SPACE.xs },
+  pinned: { paddingTop: SPACE.md, paddingBottom: SPACE.xs },
   footer: { paddingTop: SPACE.sm, gap: SPACE.xs },
 });

@@ -11,7 +11,9 @@ interface Props<Value> {
   title: string;
   note?: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
-  value: Value;
+  value: Value | null;
+  /** The most options in one row. Defaults to all of them. */
+  columnCount?: number;
   disabled?: boolean;
   onChange(value: Value): void;
 }
@@ -21,6 +23,7 @@ export function Segmented<Value>({
   note,
   options,
   value,
+  columnCount = options.length,
   disabled,
   onChange,
 }: Props<Value>): ReactNode {
@@ -40,7 +43,7 @@ export function Segmented<Value>({
               onPress={() => onChange(option.value)}
               style={[
                 styles.segment,
-                { minWidth: `${90 / options.length}%` },
+                { minWidth: `${90 / columnCount}%` },
                 chosen && { backgroundColor: palette.primary },
               ]}
             >

@@ -1,10 +1,8 @@
 import { addDays, daysFrom } from '../time/civilDate';
 import type { Instant } from '../time/instant';
 import { dateAt } from '../time/zone';
-import { type Prayer, PRAYERS } from './prayers';
+import { FIVE_PRAYERS, type Prayer } from './prayers';
 import type { PrayerTime, Timetable } from './timetable';
-
-const FIVE_PRAYERS = PRAYERS.filter((prayer) => prayer !== 'sunrise');
 
 export interface Interval {
   previous: PrayerTime;

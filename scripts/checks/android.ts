@@ -59,5 +59,12 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   );
 
   const soundFiles = readdirSync(join(sourceDirectory, 'main/res/raw')).sort();
-  assert.deepEqual(soundFiles, listExpectedSounds('mp3'));
+  assert.deepEqual(soundFiles, listExpectedSounds('android'));
+
+  // Gradle uses a module's prebuilt copy, without its patch, unless it is listed here.
+  const { buildFromSource } = JSON.parse(readFileSync('package.json', 'utf8')).expo.autolinking;
+  for (const patchName of readdirSync('patches')) {
+    const [packageName] = patchName.split('+');
+    assert.ok(buildFromSource.includes(packageName), `buildFromSource lacks ${packageName}`);
+  }
 }

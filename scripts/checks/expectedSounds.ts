@@ -1,7 +1,12 @@
-import { SUHOOR_CHIME, VOICES } from '@/services/audio/voices';
+import { getResourceName, SUHOOR_CHIME, VOICES } from '@/services/audio/voices';
 
-/** Returns the sorted file names of all notification sounds. Voices use `voiceExtension`. */
-export function listExpectedSounds(voiceExtension: 'mp3' | 'wav'): string[] {
+/** Returns the sorted file names of the notification sounds that `platform` needs. */
+export function listExpectedSounds(platform: 'ios' | 'android'): string[] {
   const voiceFiles = VOICES.flatMap(({ file, fajrFile }) => (fajrFile ? [file, fajrFile] : [file]));
-  return [`${SUHOOR_CHIME}.wav`, ...voiceFiles.map((file) => `${file}.${voiceExtension}`)].sort();
+  const fileNames = voiceFiles.flatMap((file) =>
+    platform === 'ios'
+      ? [`${file}.wav`]
+      : [`${file}.mp3`, `${getResourceName({ file, isShort: true })}.wav`],
+  );
+  return [`${SUHOOR_CHIME}.wav`, ...fileNames].sort();
 }

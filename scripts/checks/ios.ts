@@ -23,6 +23,10 @@ export function checkIosProject(projectDirectory: string): void {
   assert.deepEqual(usageKeys.sort(), EXPECTED_USAGE_KEYS);
   assert.deepEqual(infoPlist.UIBackgroundModes.sort(), EXPECTED_BACKGROUND_MODES);
 
+  // An app built with Xcode 27 stops at launch without the scene life cycle.
+  assert.ok(infoPlist.UIApplicationSceneManifest, 'Info.plist lacks UIApplicationSceneManifest');
+  assert.match(readText('Mizwala/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
+
   for (const language of LANGUAGES) {
     const path = `Mizwala/Supporting/${language}.lproj/InfoPlist.strings`;
     for (const key of usageKeys) assert.ok(readText(path).includes(key), `${path} lacks ${key}`);
@@ -31,7 +35,7 @@ export function checkIosProject(projectDirectory: string): void {
   const soundFiles = readdirSync(join(projectDirectory, 'Mizwala')).filter((name) =>
     /\.(wav|mp3)$/.test(name),
   );
-  assert.deepEqual(soundFiles.sort(), listExpectedSounds('wav'));
+  assert.deepEqual(soundFiles.sort(), listExpectedSounds('ios'));
   const xcodeProject = readText('Mizwala.xcodeproj/project.pbxproj');
   for (const name of soundFiles) {
     assert.ok(xcodeProject.includes(`${name} in Resources`), `${name} is not a bundle resource`);

@@ -5,6 +5,7 @@ import type { Voice } from '@/services/audio/voices';
 import { messageOf } from '../command';
 import { inScratchFolder } from '../scratch';
 import { convert, type Take } from './convert';
+import { SAMPLE_RATE, samplesOf } from './ffmpeg';
 
 export const VOICES_FOLDER = 'assets/sounds/voices';
 
@@ -31,13 +32,21 @@ function convertVoice({ id, credit, take, fajrTake }: VoiceSource, folder: strin
   };
 }
 
-function filesModule(voices: Voice[]): string {
+function measureClipSeconds(directory: string, name: string): number {
+  return Number((samplesOf(join(directory, `${name}.wav`), []).length / SAMPLE_RATE).toFixed(2));
+}
+
+function formatFilesModule(voices: Voice[], directory: string): string {
   const names = voices.flatMap(({ file, fajrFile }) => (fajrFile ? [file, fajrFile] : file));
   return [
     '// Written by scripts/voices.',
     ...names.map((name) => `import ${name} from './${name}.mp3';`),
     '\nexport const VOICE_FILES: Partial<Record<string, number>> = {',
     ...names.map((name) => `  ${name},`),
+    '};\n',
+    '/** The duration of each opening clip, which is where a short athan ends. */',
+    'export const CLIP_SECONDS: Partial<Record<string, number>> = {',
+    ...names.map((name) => `  ${name}: ${measureClipSeconds(directory, name)},`),
     '};\n',
   ].join('\n');
 }
@@ -56,7 +65,7 @@ export function replaceVoices(sources: VoiceSource[], target: string): Promise<V
   return inScratchFolder((folder) => {
     const voices = sources.map((source) => convertVoice(source, folder));
     writeFileSync(join(folder, 'catalogue.json'), `${JSON.stringify(voices, null, 2)}\n`);
-    writeFileSync(join(folder, 'files.ts'), filesModule(voices));
+    writeFileSync(join(folder, 'files.ts'), formatFilesModule(voices, folder));
     writeFileSync(join(folder, 'CREDITS.md'), creditsPage(voices));
     rmSync(target, { recursive: true, force: true });
     mkdirSync(target, { recursive: true });

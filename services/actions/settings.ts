@@ -1,4 +1,4 @@
-import type { RemindedCategory } from '@/domain/alerts/reasons';
+import type { RemindedCategory } from '@/domain/alerts/events';
 import type { Settings } from '@/domain/settings';
 import type { RecordStore } from '../store/recordStore';
 

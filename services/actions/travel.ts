@@ -32,11 +32,11 @@ export function pruneDeclines({ store, clock }: TravelServices, position: Positi
 }
 
 /** Records that the device has reached the active Place's offset, so that leaving it is noticed. */
-export function trackDeviceZone({ store, clock, device }: TravelServices): void {
+export async function trackDeviceZone({ store, clock, device }: TravelServices): Promise<void> {
   const place = getActivePlace(store.get('places'));
   const deviceZone = device.locale().zone;
   if (!place || place.deviceZone === deviceZone) return;
   if (haveSameOffset(place.timezone, deviceZone, clock.now())) {
-    void updatePlace(store, place.id, { deviceZone });
+    await updatePlace(store, place.id, { deviceZone });
   }
 }

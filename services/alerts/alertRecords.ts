@@ -1,7 +1,6 @@
 import type { AlertRecords } from '@/domain/alerts/plan';
 import { getActivePlace } from '@/domain/places/place';
 import type { RecordName } from '../store/records';
-import { CALENDAR_DEFINITIONS } from '../store/records/calendar';
 import type { RecordStore } from '../store/recordStore';
 
 /** Their defaults would move every athan, or sound the ones that the user has silenced. */
@@ -9,8 +8,10 @@ const REQUIRED_RECORD_NAMES: readonly RecordName[] = ['settings', 'places', 'pra
 
 export const ALERT_RECORD_NAMES: readonly RecordName[] = [
   ...REQUIRED_RECORD_NAMES,
-  ...(Object.keys(CALENDAR_DEFINITIONS) as RecordName[]),
+  'ramadanAlarm',
+  'ramadanAnnouncements',
   'mute',
+  'awakeAt',
 ];
 
 export function canPlanFrom(store: RecordStore): boolean {
@@ -20,7 +21,7 @@ export function canPlanFrom(store: RecordStore): boolean {
 }
 
 /** Null until there is a Place. */
-export function alertRecordsIn(store: RecordStore): AlertRecords | null {
+export function getAlertRecords(store: RecordStore): AlertRecords | null {
   const place = getActivePlace(store.get('places'));
   if (!place) return null;
   return {
@@ -28,6 +29,7 @@ export function alertRecordsIn(store: RecordStore): AlertRecords | null {
     settings: store.get('settings'),
     prayerAlerts: store.get('prayerAlerts'),
     ramadanAlarm: store.get('ramadanAlarm'),
+    ramadanAnnouncements: store.get('ramadanAnnouncements'),
     mute: store.get('mute'),
   };
 }

@@ -1,49 +1,68 @@
-import type { TFunction } from 'i18next';
-import { SUHOOR_CHIME, VOICES } from '../audio/voices';
-import type { AlertChannel, AlertSetup } from './AlertAccess';
+import { ATHAN_LENGTHS, type AthanLength } from '@/domain/alerts/preferences';
+import type { Localization } from '@/locales/localization';
+import { getAthanSound, getResourceName, SUHOOR_CHIME, type Voice, VOICES } from '../audio/voices';
 import type { Alert, AlertSound } from './AlertScheduler';
+import type { AlertChannel, AlertSetup } from './NotificationPermissions';
 
 /** Raise it when a channel's settings change: Android keeps an id's first settings for good. */
 const CHANNEL_VERSION = 1;
 
-export function channelIdOf(sound: AlertSound, usage: AlertChannel['usage']): string {
-  return `${usage}.${'file' in sound ? sound.file : sound.type}.v${CHANNEL_VERSION}`;
+export const CHIME_SOUND: AlertSound = { type: 'chime', file: SUHOOR_CHIME };
+
+export function getChannelId(sound: AlertSound, usage: AlertChannel['usage']): string {
+  return `${usage}.${'file' in sound ? getResourceName(sound) : sound.type}.v${CHANNEL_VERSION}`;
 }
 
-/** Whether `id` has the format of `channelIdOf`, at any CHANNEL_VERSION. */
+/** Whether `id` has the format of `getChannelId`, at any CHANNEL_VERSION. */
 export function isAlertChannelId(id: string): boolean {
   return /^(notification|alarm)\.\w+\.v\d+$/.test(id);
 }
 
-function channel(name: string, sound: AlertSound, usage: AlertChannel['usage']): AlertChannel {
-  return { id: channelIdOf(sound, usage), name, sound, usage };
+function createChannel(
+  name: string,
+  sound: AlertSound,
+  usage: AlertChannel['usage'],
+): AlertChannel {
+  return { id: getChannelId(sound, usage), name, sound, usage };
 }
 
-function athanChannels(t: TFunction): AlertChannel[] {
-  return VOICES.flatMap(({ labelKey, file, fajrFile }) => {
-    const voice = t(labelKey);
-    const fajr: AlertSound = { type: 'athan', file: fajrFile ?? file };
-    return [
-      channel(t('channels.athan', { voice }), { type: 'athan', file }, 'notification'),
-      ...(fajrFile ? [channel(t('channels.fajr', { voice }), fajr, 'notification')] : []),
-      channel(t('channels.suhoorAthan', { voice }), fajr, 'alarm'),
-    ];
-  });
-}
-
-/** The reminders' channel is always made: Android shows no permission prompt until there is one. */
-export function setupFor(alerts: readonly Alert[], t: TFunction): AlertSetup {
-  const reminders = channel(t('channels.reminders'), { type: 'tone' }, 'notification');
-  const all = [
-    reminders,
-    channel(t('channels.muted'), { type: 'none' }, 'notification'),
-    channel(t('ramadan.suhoorAlarm'), { type: 'chime', file: SUHOOR_CHIME }, 'alarm'),
-    ...athanChannels(t),
+function listAthanChannels(
+  voice: Voice,
+  athanLength: AthanLength,
+  { t, list }: Localization,
+): AlertChannel[] {
+  const names = {
+    voice: list([t(voice.labelKey), athanLength === 'short' && t('prayerAlert.short')]),
+  };
+  const choice = { voiceId: voice.id, athanLength };
+  const sound: AlertSound = { type: 'athan', ...getAthanSound(choice, 'dhuhr') };
+  const fajrSound: AlertSound = { type: 'athan', ...getAthanSound(choice, 'fajr') };
+  return [
+    createChannel(t('channels.athan', names), sound, 'notification'),
+    createChannel(t('channels.wakeAthan', names), fajrSound, 'alarm'),
+    ...(voice.fajrFile
+      ? [createChannel(t('channels.fajr', names), fajrSound, 'notification')]
+      : []),
   ];
-  const used = new Set([reminders.id, ...alerts.map(({ channelId }) => channelId)]);
+}
+
+/** Always includes the reminders' channel: Android shows no permission prompt until one exists. */
+export function getAlertSetup(alerts: readonly Alert[], localization: Localization): AlertSetup {
+  const { t } = localization;
+  const reminders = createChannel(t('channels.reminders'), { type: 'tone' }, 'notification');
+  const allChannels = [
+    reminders,
+    createChannel(t('channels.muted'), { type: 'none' }, 'notification'),
+    createChannel(t('ramadan.suhoorAlarm'), CHIME_SOUND, 'notification'),
+    createChannel(t('channels.wake'), CHIME_SOUND, 'alarm'),
+    ...VOICES.flatMap((voice) =>
+      ATHAN_LENGTHS.flatMap((length) => listAthanChannels(voice, length, localization)),
+    ),
+  ];
+  const usedIds = new Set([reminders.id, ...alerts.map(({ channelId }) => channelId)]);
   return {
-    channels: all.filter(({ id }) => used.has(id)),
-    validChannelIds: all.map(({ id }) => id),
-    stopLabel: t('athan.stop'),
+    channels: allChannels.filter(({ id }) => usedIds.has(id)),
+    validChannelIds: allChannels.map(({ id }) => id),
+    buttonLabels: { stop: t('athan.stop'), awake: t('wake.awake') },
   };
 }

@@ -1,64 +1,76 @@
 import type { Destination } from '@/domain/alerts/alarm';
-import { type Alarm, type AlertRecords, wakesForSuhoor } from '@/domain/alerts/plan';
-import type { Reason } from '@/domain/alerts/reasons';
-import { MINUTE } from '@/domain/time/instant';
+import type { Alarm } from '@/domain/alerts/merge';
+import type { AlertRecords } from '@/domain/alerts/plan';
+import { MINUTE, SECOND } from '@/domain/time/instant';
 import type { Localization } from '@/locales/localization';
-import { athanFile, SUHOOR_CHIME } from '../audio/voices';
+import { getAthanSound } from '../audio/voices';
 import type { Alert, AlertSound } from './AlertScheduler';
-import { channelIdOf } from './channels';
+import { createEventFormatter } from './alertText';
+import { CHIME_SOUND, getChannelId } from './channels';
 
-function titleOf(reason: Reason, { t }: Localization): string {
-  if (reason.kind === 'renew') return t('alerts.renewTitle');
-  if (reason.kind === 'dhikr') return t(`adhkar.reminder.${reason.category}`);
-  if (reason.kind === 'test') return t('health.test');
-  if (reason.kind === 'iftar') return t('alerts.iftar');
+const MAX_ATHAN_DURATION = 5 * MINUTE;
+const GAP_BEFORE_NEXT_ALERT = 5 * SECOND;
 
-  const count = (reason.time.at - reason.fireAt) / MINUTE;
-  const time = count > 0 ? t('units.minutes', { count }) : '';
-  if (reason.kind === 'suhoor')
-    return count ? t('alerts.suhoor', { time }) : t('alerts.suhoorOver');
-  const prayer = t(`prayers.${reason.time.prayer}`);
-  if (reason.kind === 'pre') return t('alerts.pre', { prayer, time });
-  return reason.time.prayer === 'sunrise' ? prayer : t('alerts.prayer', { prayer });
+function getDestination({ events }: Alarm): Destination {
+  const [firstEvent] = events;
+  const reminder = events.find((event) => event.kind === 'dhikr');
+  const adhkar = reminder && { category: reminder.category };
+  const isPrayer = firstEvent.kind === 'prayer' || firstEvent.kind === 'test';
+  if (isPrayer && firstEvent.time.prayer !== 'sunrise') {
+    return { screen: 'athan', prayer: firstEvent.time.prayer, ...adhkar };
+  }
+  const { kind } = firstEvent.kind === 'repeat' ? firstEvent.source : firstEvent;
+  if (kind === 'suhoor' || kind === 'iftar' || kind === 'sighting')
+    return { screen: 'ramadan', ...adhkar };
+  return { screen: kind === 'dhikr' ? 'adhkar' : 'home', ...adhkar };
 }
 
-function bodyOf(reason: Reason, { place }: AlertRecords, words: Localization): string {
-  if (reason.kind === 'renew') return words.t('alerts.renewBody');
-  const when =
-    reason.kind === 'dhikr'
-      ? words.time(reason.fireAt, place.timezone)
-      : `${words.t(`prayers.${reason.time.prayer}`)} ${words.time(reason.time.at, place.timezone)}`;
-  return `${when} · ${words.place(place)}`;
-}
-
-function destinationOf(reason: Reason): Destination {
-  if (reason.kind === 'dhikr') return { screen: 'adhkar', category: reason.category };
-  if (reason.kind === 'suhoor' || reason.kind === 'iftar') return { screen: 'ramadan' };
-  const calls =
-    (reason.kind === 'prayer' || reason.kind === 'test') && reason.time.prayer !== 'sunrise';
-  return calls ? { screen: 'athan', prayer: reason.time.prayer } : { screen: 'home' };
-}
-
-function soundOf({ sound, reasons: [lead] }: Alarm, { prayerAlerts }: AlertRecords): AlertSound {
-  if (sound === 'chime') return { type: 'chime', file: SUHOOR_CHIME };
-  if (sound === 'athan' && 'time' in lead) {
-    const { prayer } = lead.time;
-    return { type: 'athan', file: athanFile(prayerAlerts[prayer].voiceId, prayer) };
+function getSound(
+  { sound, events: [firstEvent] }: Alarm,
+  { prayerAlerts }: AlertRecords,
+): AlertSound {
+  if (sound === 'chime') return CHIME_SOUND;
+  if (sound === 'athan' && 'time' in firstEvent) {
+    const { prayer } = firstEvent.time;
+    return { type: 'athan', ...getAthanSound(prayerAlerts[prayer], prayer) };
   }
   return { type: sound === 'none' ? 'none' : 'tone' };
 }
 
-export function composeAlert(alarm: Alarm, records: AlertRecords, words: Localization): Alert {
-  const { id, fireAt, reasons } = alarm;
-  const sound = soundOf(alarm, records);
-  return {
-    id,
-    kind: reasons[0].kind,
-    fireAt,
-    title: reasons.map((reason) => titleOf(reason, words)).join(' · '),
-    body: [...new Set(reasons.map((reason) => bodyOf(reason, records, words)))].join('\n'),
-    sound,
-    channelId: channelIdOf(sound, wakesForSuhoor(alarm) ? 'alarm' : 'notification'),
-    opens: destinationOf(reasons[0]),
-  };
+/**
+ * On some Android builds a notification that is still showing mutes the next. Alarms are at least a
+ * minute apart, so only a full athan can need longer than the gap.
+ */
+function getTimeoutMs(alarm: Alarm, nextAlarm: Alarm, sound: AlertSound): number {
+  const gap = Math.max(nextAlarm.fireAt - alarm.fireAt, MINUTE) - GAP_BEFORE_NEXT_ALERT;
+  return sound.type === 'athan' && !sound.isShort ? Math.max(gap, MAX_ATHAN_DURATION) : gap;
+}
+
+/** Adds text, sound and destination to the time-ordered `alarms`. */
+export function composeAlerts(
+  alarms: readonly Alarm[],
+  records: AlertRecords,
+  localization: Localization,
+): Alert[] {
+  const { formatForDisplay } = localization;
+  const formatEvent = createEventFormatter(records.place, localization);
+  return alarms.map((alarm, index) => {
+    const { id, fireAt, events } = alarm;
+    const nextAlarm = alarms[index + 1];
+    const texts = events.map(formatEvent);
+    const sound = getSound(alarm, records);
+    const isWakeAlarm = events.some((event) => event.isWakeAlarm);
+    return {
+      id,
+      kind: events[0].kind,
+      fireAt,
+      title: formatForDisplay(texts.map(({ title }) => title).join(' · ')),
+      body: [...new Set(texts.map(({ body }) => formatForDisplay(body)))].join('\n'),
+      sound,
+      channelId: getChannelId(sound, isWakeAlarm ? 'alarm' : 'notification'),
+      isWakeAlarm,
+      timeoutMs: nextAlarm && getTimeoutMs(alarm, nextAlarm, sound),
+      opens: getDestination(alarm),
+    };
+  });
 }

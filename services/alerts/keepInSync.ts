@@ -1,48 +1,59 @@
 import { HOUR, MINUTE } from '@/domain/time/instant';
+import { markAwake } from '../actions/alerts';
+import { trackDeviceZone } from '../actions/travel';
 import type { AppServices } from '../appServices';
 import type { Unsubscribe } from '../listeners';
 import { ALERT_RECORD_NAMES } from './alertRecords';
 
-/** Longer than a held stepper's repeat, so that its changes make one run. */
-export const SETTLE_MS = 200;
+/** Longer than a held stepper's repeat interval, so that its changes cause one run. */
+export const DEBOUNCE_MS = 200;
 
 /** Syncs now, and again whenever the plan may have changed while the app runs. */
-export function keepInSync({ store, sync, device, clock }: AppServices): Unsubscribe {
-  let settling: ReturnType<typeof setTimeout> | undefined;
-  let last = { at: 0, zone: '' };
+export function keepInSync(services: AppServices): Unsubscribe {
+  const { store, sync, device, clock } = services;
+  let debounceTimer: ReturnType<typeof setTimeout> | undefined;
+  let lastRun = { at: 0, zone: '' };
 
-  function run(): void {
-    clearTimeout(settling);
-    settling = undefined;
-    last = { at: clock.now(), zone: device.locale().zone };
+  function runSync(): void {
+    void trackDeviceZone(services);
+    clearTimeout(debounceTimer);
+    debounceTimer = undefined;
+    lastRun = { at: clock.now(), zone: device.locale().zone };
     void sync.run();
   }
 
+  function handleAppOpen(): void {
+    if (device.isForeground()) void markAwake(store, clock.now());
+    runSync();
+  }
+
   // Neither a change of zone nor the passing of days sends an event.
-  const watch = setInterval(() => {
-    const stale = clock.now() - last.at >= HOUR || device.locale().zone !== last.zone;
-    if (device.isForeground() && (stale || sync.status()?.failed)) run();
+  const pollTimer = setInterval(() => {
+    const isStale = clock.now() - lastRun.at >= HOUR || device.locale().zone !== lastRun.zone;
+    if (device.isForeground() && (isStale || sync.getResult()?.failure)) runSync();
   }, MINUTE);
 
   const subscriptions = [
-    store.subscribe((changed) => {
-      if (!changed.some((name) => ALERT_RECORD_NAMES.includes(name))) return;
-      // Timers stand still in the background.
-      if (!device.isForeground()) return run();
-      clearTimeout(settling);
-      settling = setTimeout(run, SETTLE_MS);
+    store.subscribe((changedNames) => {
+      if (!changedNames.some((name) => ALERT_RECORD_NAMES.includes(name))) return;
+      // Timers do not run in the background, and a mute may come just before an alarm.
+      if (!device.isForeground() || changedNames.includes('mute')) return runSync();
+      clearTimeout(debounceTimer);
+      debounceTimer = setTimeout(runSync, DEBOUNCE_MS);
     }),
-    device.onForegroundChange((foreground) => {
-      if (foreground) void store.retry();
-      if (foreground || settling) run();
+    device.onForegroundChange((isForeground) => {
+      if (isForeground) {
+        void store.retry();
+        handleAppOpen();
+      } else if (debounceTimer) runSync();
     }),
-    clock.onJump(() => device.isForeground() && run()),
+    clock.onJump(() => device.isForeground() && runSync()),
   ];
 
-  run();
+  handleAppOpen();
   return () => {
-    clearTimeout(settling);
-    clearInterval(watch);
+    clearTimeout(debounceTimer);
+    clearInterval(pollTimer);
     subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 }

@@ -1,81 +1,90 @@
-import { isTooLate, type ScheduledAlarm } from '@/domain/alerts/alarm';
-import { PLAN_SLOTS } from '@/domain/alerts/plan';
+import { isTooLate, isUnplanned, type ScheduledAlarm } from '@/domain/alerts/alarm';
 import { type Instant, SECOND } from '@/domain/time/instant';
-import { withTimeout } from '../async';
 import type { Clock } from '../clock/Clock';
 import type { Alert, AlertScheduler } from './AlertScheduler';
-
-/** A call that hangs must not hold up every later sync. */
-export const CALL_TIMEOUT = 10 * SECOND;
+import type { CallGuard } from './nativeCalls';
 
 /** The systems drop or refuse a time that is closer than this. */
 const MIN_LEAD = 2 * SECOND;
 
-/** Still pending after its time: a dozing Android phone will yet show it. */
-export function isOverdue({ fireAt }: ScheduledAlarm, now: Instant): boolean {
-  return fireAt <= now && !isTooLate(fireAt, now);
+/** One slot stays free for Test athan or the travel notice. */
+export function getPlanSlotCount({ capacity }: AlertScheduler): number {
+  return capacity - 1;
 }
 
-function listObsoleteIds(
-  pending: readonly ScheduledAlarm[],
-  alerts: readonly Alert[],
-  plannedAt: Instant,
-): string[] {
-  const plannedIds = new Set(alerts.map(({ id }) => id));
-  return pending
-    .filter((alarm) => !plannedIds.has(alarm.id) && !isOverdue(alarm, plannedAt))
-    .filter((alarm) => alarm.kind !== 'test' || alarm.fireAt <= plannedAt)
-    .map(({ id }) => id);
+/** Returns the first whole second that leaves half a second in which to schedule an alarm. */
+export function getEarliestFireTime(now: Instant): Instant {
+  return Math.round(now / SECOND) * SECOND + MIN_LEAD + SECOND;
 }
 
 /**
- * Changes the system queue from `pending` to `alerts`, which were planned at `plannedAt`. Returns
- * false if any scheduler call failed.
+ * Gives an alert that is too near to schedule the time at which it will fire. A pending alarm that
+ * is about to fire with the same sound is left alone, because replacing it could sound it twice.
+ */
+export function retimeDueAlert(
+  alert: Alert,
+  pending: readonly ScheduledAlarm[],
+  now: Instant,
+): Alert {
+  if (alert.fireAt - now >= MIN_LEAD) return alert;
+  const imminentAlarm = pending.find(
+    ({ id, channelId, fireAt }) =>
+      id === alert.id && channelId === alert.channelId && fireAt - now < MIN_LEAD,
+  );
+  return { ...alert, fireAt: imminentAlarm?.fireAt ?? getEarliestFireTime(now) };
+}
+
+/**
+ * Changes the system queue from `pending` to `alerts`.
  *
  * Obsolete alarms are cancelled one at a time as their slots are needed, and the remainder last.
- * The queue therefore never exceeds PLAN_SLOTS, and is not empty if the process is killed.
+ * The queue therefore never exceeds its capacity, and is not empty if the process is killed.
  */
 export async function reconcileAlarms(
   { scheduler, clock }: { scheduler: AlertScheduler; clock: Clock },
+  guardCall: CallGuard,
   pending: readonly ScheduledAlarm[],
   alerts: readonly Alert[],
-  plannedAt: Instant,
-): Promise<boolean> {
-  const obsoleteIds = listObsoleteIds(pending, alerts, plannedAt);
-  const queuedIds = new Set(pending.filter(({ kind }) => kind !== 'test').map(({ id }) => id));
-  let succeeded = true;
-
-  function recordFailure(): void {
-    succeeded = false;
-  }
+): Promise<void> {
+  const now = clock.now();
+  const plannedIds = new Set(alerts.map(({ id }) => id));
+  const queuedAlarms = pending.filter(
+    (alarm) => !isUnplanned(alarm) || isTooLate(alarm.fireAt, now),
+  );
+  const queuedIds = new Set(queuedAlarms.map(({ id }) => id));
+  const obsoleteIds = queuedAlarms
+    .filter(({ id }) => !plannedIds.has(id))
+    .sort((a, b) => a.fireAt - b.fireAt)
+    .map(({ id }) => id);
 
   async function cancelAlarm(id: string): Promise<void> {
-    await withTimeout(CALL_TIMEOUT, scheduler.cancel(id));
-    queuedIds.delete(id);
+    if ((await guardCall('scheduler.cancel', scheduler.cancel(id))) !== null) queuedIds.delete(id);
   }
 
-  async function reserveSlot(id: string): Promise<void> {
-    const maxQueuedCount = queuedIds.has(id) ? PLAN_SLOTS : PLAN_SLOTS - 1;
-    while (queuedIds.size > maxQueuedCount) {
+  function hasSlot(id: string): boolean {
+    return queuedIds.size + (queuedIds.has(id) ? 0 : 1) <= getPlanSlotCount(scheduler);
+  }
+
+  async function scheduleAlert(alert: Alert): Promise<boolean> {
+    while (!hasSlot(alert.id)) {
       const obsoleteId = obsoleteIds.shift();
-      if (obsoleteId === undefined) throw new RangeError(`No free slot for alarm ${id}`);
-      await cancelAlarm(obsoleteId).catch(recordFailure);
+      if (obsoleteId === undefined) return false;
+      await cancelAlarm(obsoleteId);
     }
-    queuedIds.add(id);
+    if (alert.fireAt - clock.now() < MIN_LEAD) return false;
+    queuedIds.add(alert.id);
+    return (await guardCall('scheduler.schedule', scheduler.schedule(alert))) !== 'denied';
   }
 
-  async function scheduleAlert(alert: Alert): Promise<void> {
-    if (alert.fireAt - clock.now() >= MIN_LEAD) {
-      await reserveSlot(alert.id);
-      if ((await withTimeout(CALL_TIMEOUT, scheduler.schedule(alert))) !== 'denied') return;
-    }
-    // `alert` was not queued, so a pending alarm with its id and another fireAt must not fire.
-    const hasMoved = pending.some(({ id, fireAt }) => id === alert.id && fireAt !== alert.fireAt);
-    if (hasMoved) await cancelAlarm(alert.id);
+  function hasOutdatedAlarm({ id, fireAt, channelId }: Alert): boolean {
+    const alarm = pending.find((candidate) => candidate.id === id);
+    return alarm !== undefined && (alarm.fireAt !== fireAt || alarm.channelId !== channelId);
   }
 
   // Alarms in `pending` are scheduled again, because Android still lists them after a force-stop.
-  for (const alert of alerts) await scheduleAlert(alert).catch(recordFailure);
-  for (const id of obsoleteIds) await cancelAlarm(id).catch(recordFailure);
-  return succeeded;
+  for (const alert of alerts) {
+    const wasSubmitted = await scheduleAlert(alert);
+    if (!wasSubmitted && hasOutdatedAlarm(alert)) await cancelAlarm(alert.id);
+  }
+  for (const id of obsoleteIds) await cancelAlarm(id);
 }

@@ -1,15 +1,22 @@
-export interface Playback {
-  /** A bundled sound, named without folder or extension. */
+export interface BundledSound {
+  /** Without directory or extension. */
   file: string;
+  /** Whether only the opening clip plays. */
+  isShort?: boolean;
+}
+
+export interface Playback {
+  sound: BundledSound;
   /**
-   * An `automatic` athan respects the mute switch and stops in the background. A `tapped` one
-   * ignores the switch and plays on. A `preview` ignores the switch.
+   * An `alert` respects silent mode. A `requested` athan ignores it and continues in the background.
+   * A `preview` ignores it and stops in the background.
    */
-  occasion: 'automatic' | 'tapped' | 'preview';
+  occasion: 'alert' | 'requested' | 'preview';
   /** Shown on the lock screen. */
   title: string;
   /** Called once, however the sound ends: finished, stopped, replaced or failed. */
-  onEnd: () => void;
+  onEnd(): void;
+  onError(error: unknown): void;
 }
 
 export interface SoundPlayer {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Range } from '@/domain/range';
-import type { CivilDate } from '@/domain/time/civilDate';
+import { type CivilDate, utcMidnight } from '@/domain/time/civilDate';
 import type { Instant } from '@/domain/time/instant';
 import type { TimeOfDay } from '@/domain/time/timeOfDay';
 import { isJsonObject } from './json';
@@ -19,7 +19,16 @@ export function createIntegerSchema({ min, max }: Range): Schema<number> {
   );
 }
 
-export const civilDateSchema: Schema<CivilDate> = v.pipe(v.string(), v.isoDate());
+/** Date.parse rolls a day such as 31 February over into the next month. */
+function isExistingDay(date: CivilDate): boolean {
+  return new Date(utcMidnight(date)).getUTCDate() === Number(date.slice(8));
+}
+
+export const civilDateSchema: Schema<CivilDate> = v.pipe(
+  v.string(),
+  v.isoDate(),
+  v.check(isExistingDay, ({ input }) => `Invalid date: ${input} does not exist`),
+);
 export const timeOfDaySchema: Schema<TimeOfDay> = v.pipe(v.string(), v.isoTime());
 export const instantSchema: Schema<Instant> = createNumberSchema({ min: 0, max: Date.UTC(2200) });
 

@@ -55,7 +55,7 @@ test('a failed sync offers a retry', async () => {
 });
 
 test('an unreadable permission is not reported as healthy', async () => {
-  jest.spyOn(services.access, 'read').mockRejectedValue(new Error('read failed'));
+  jest.spyOn(services.permissions, 'read').mockRejectedValue(new Error('read failed'));
   await openAlertHealth();
   expect(screen.queryByText(/No problem found/)).toBeNull();
 });

@@ -38,6 +38,7 @@ export function buildAlertRecords(overrides = {}): AlertRecords {
       ...overrides.prayerAlerts?.[prayer],
     })),
     ramadanAlarm: { ...DEFAULT_RAMADAN_ALARM, ...overrides.ramadanAlarm },
+    ramadanAnnouncements: overrides.ramadanAnnouncements ?? [],
     mute: overrides.mute ?? null,
   };
 }

@@ -53,13 +53,13 @@ function createFakeDevice(initialZone) {
 }
 
 /** Creates fake Services whose storage holds `buildStorageEntries(records)` and whose clock reads `now`. */
-export function createFakeServices({ now = '2027-01-07T10:00Z', ...records } = {}) {
-  const alerts = new MemoryAlerts();
+export function createFakeServices({ now = '2027-01-07T10:00Z', capacity, ...records } = {}) {
+  const alerts = new MemoryAlerts(capacity);
   return {
     alerts,
     scheduler: alerts.scheduler,
-    access: alerts.access,
-    inbox: alerts.inbox,
+    permissions: alerts.permissions,
+    notifications: alerts.notifications,
     clock: createFakeClock(Date.parse(now)),
     device: createFakeDevice(buildPlace(records.place).deviceZone),
     storage: createMemoryStorage(buildStorageEntries(records)),

@@ -1,12 +1,17 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { getResourceName } from '../../audio/voices';
 import type { Alert, AlertScheduler, AlertSound } from '../AlertScheduler';
-import { ATHAN_CATEGORY, payloadOf } from './payload';
+import { getCategory } from '../categories';
+import { parsePayload } from './payload';
 
-function soundSetting(sound: AlertSound): string | boolean {
+/** iOS drops the excess without an error. Android's limit of 500 includes libraries' alarms. */
+const CAPACITY = { ios: 64, android: 400 } as const;
+
+function getSoundSetting(sound: AlertSound): string | boolean {
   if (!('file' in sound)) return sound.type === 'tone';
-  // iOS gets the short clip. Android finds a raw resource by its bare name.
-  return Platform.OS === 'ios' ? `${sound.file}.wav` : sound.file;
+  // iOS always gets the opening clip. Android finds a raw resource by its bare name.
+  return Platform.OS === 'ios' ? `${sound.file}.wav` : getResourceName(sound);
 }
 
 function triggerFor({ fireAt, channelId }: Alert): Notifications.NotificationTriggerInput {
@@ -27,28 +32,46 @@ function triggerFor({ fireAt, channelId }: Alert): Notifications.NotificationTri
   };
 }
 
-function contentFor(alert: Alert): Notifications.NotificationContentInput {
-  const { id, kind, fireAt, title, body, sound, opens } = alert;
-  const urgent = sound.type !== 'none' && kind !== 'dhikr';
+function getContent(alert: Alert): Notifications.NotificationContentInput {
+  const {
+    id,
+    kind,
+    fireAt,
+    title,
+    body,
+    sound,
+    channelId,
+    opens,
+    isWakeAlarm,
+    timeoutMs = 0,
+  } = alert;
+  const isUrgent = sound.type !== 'none' && kind !== 'dhikr';
+  const categoryIdentifier = getCategory(alert);
+  // Read by the Android code in patches/expo-notifications. A `timeoutMs` of 0 means no timeout.
+  const androidOptions = { isAlarmClock: sound.type !== 'none', isWakeAlarm, timeoutMs };
   return {
     title,
     body,
-    data: { id, kind, fireAt, sound, opens },
-    sound: soundSetting(sound),
-    ...(sound.type === 'athan' && { categoryIdentifier: ATHAN_CATEGORY }),
+    data: { id, kind, fireAt, sound, channelId, opens, ...androidOptions },
+    sound: getSoundSetting(sound),
+    ...(categoryIdentifier && { categoryIdentifier }),
     ...(Platform.OS === 'ios'
-      ? { interruptionLevel: urgent ? 'timeSensitive' : 'active' }
+      ? { interruptionLevel: isUrgent ? 'timeSensitive' : 'active' }
       : { priority: Notifications.AndroidNotificationPriority.HIGH }),
   };
 }
 
 export const expoAlertScheduler: AlertScheduler = {
+  get capacity() {
+    return Platform.OS === 'ios' ? CAPACITY.ios : CAPACITY.android;
+  },
+
   async schedule(alert) {
     // The library queues a request with or without permission.
     if (!(await Notifications.getPermissionsAsync()).granted) return 'denied';
     const osNotificationId = await Notifications.scheduleNotificationAsync({
       identifier: alert.id,
-      content: contentFor(alert),
+      content: getContent(alert),
       trigger: triggerFor(alert),
     });
     return { id: alert.id, kind: alert.kind, fireAt: alert.fireAt, osNotificationId };
@@ -64,10 +87,10 @@ export const expoAlertScheduler: AlertScheduler = {
 
   async listPending() {
     return (await Notifications.getAllScheduledNotificationsAsync()).flatMap((request) => {
-      const alert = payloadOf(request);
+      const alert = parsePayload(request);
       if (!alert) return [];
-      const { id, kind, fireAt } = alert;
-      return { id, kind, fireAt, osNotificationId: request.identifier };
+      const { id, kind, fireAt, channelId } = alert;
+      return { id, kind, fireAt, channelId, osNotificationId: request.identifier };
     });
   },
 };

@@ -67,8 +67,8 @@ describe('scheduling', () => {
   });
 
   test('channels are created before the first alarm is scheduled', async () => {
-    const { sync, scheduler, access } = createTestCore();
-    const prepareSpy = jest.spyOn(access, 'prepare');
+    const { sync, scheduler, permissions } = createTestCore();
+    const prepareSpy = jest.spyOn(permissions, 'prepare');
     const scheduleSpy = jest.spyOn(scheduler, 'schedule');
     await sync.run();
     expect(prepareSpy.mock.invocationCallOrder[0]).toBeLessThan(

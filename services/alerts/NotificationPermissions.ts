@@ -1,4 +1,5 @@
 import type { AlertSound } from './AlertScheduler';
+import type { AlertButton } from './NotificationEvents';
 
 /** From Android 8 a channel owns its sound for good, so each sound and usage has its own. */
 export interface AlertChannel {
@@ -14,8 +15,7 @@ export interface AlertSetup {
   channels: AlertChannel[];
   /** Every id that this release can use. Other channels belong to replaced sounds. */
   validChannelIds: string[];
-  /** The label of an athan notification's Stop button. */
-  stopLabel: string;
+  buttonLabels: Record<AlertButton, string>;
 }
 
 export interface AlertPermission {
@@ -26,12 +26,14 @@ export interface AlertPermission {
   soundsOn: boolean | null;
   /** Ids of channels that the user blocked or silenced. Null where the system has no channels. */
   blockedChannelIds: string[] | null;
-  /** Android 12 lets the user withdraw exact alarms, and does not tell the app. */
-  exactAlarmsRevocable: boolean;
+  /** False if the user has withdrawn exact alarms, which Android 12 allows. */
+  exactAlarmsOn: boolean;
+  /** Null where the system does not tell. */
+  doNotDisturbOn: boolean | null;
 }
 
 /** What the system allows, and the ways to change it. */
-export interface AlertAccess {
+export interface NotificationPermissions {
   /** Must come before `request` and before scheduling. */
   prepare(setup: AlertSetup): Promise<void>;
   read(): Promise<AlertPermission>;
@@ -39,4 +41,5 @@ export interface AlertAccess {
   request(): Promise<void>;
   openChannelSettings(channelId: string): Promise<void>;
   openExactAlarmSettings(): Promise<void>;
+  openDoNotDisturbSettings(): Promise<void>;
 }

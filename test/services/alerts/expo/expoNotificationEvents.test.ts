@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { HOUR } from '@/domain/time/instant';
-import { expoAlertInbox } from '@/services/alerts/expo/expoAlertInbox';
+import { expoNotificationEvents } from '@/services/alerts/expo/expoNotificationEvents';
 import { ATHAN_PAYLOAD, buildNotificationRequest } from '@/test/support/notifications';
 
 jest.mock('expo-notifications');
@@ -19,7 +19,7 @@ beforeEach(() => {
 
 test('the tap that launched the app is delivered and then cleared', () => {
   Notifications.getLastNotificationResponse.mockReturnValueOnce(tapResponse);
-  const unsubscribe = expoAlertInbox.subscribe(listener);
+  const unsubscribe = expoNotificationEvents.subscribe(listener);
   unsubscribe();
   expect(listener).toHaveBeenCalledWith({ how: 'tapped', alert: ATHAN_PAYLOAD });
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
@@ -35,7 +35,7 @@ test('without a subscriber the system plays a foreground athan', async () => {
 describe('with a subscriber', () => {
   let unsubscribe;
   beforeEach(() => {
-    unsubscribe = expoAlertInbox.subscribe(listener);
+    unsubscribe = expoNotificationEvents.subscribe(listener);
   });
   afterEach(() => unsubscribe());
 

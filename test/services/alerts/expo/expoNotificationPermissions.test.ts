@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
-import { expoAlertAccess } from '@/services/alerts/expo/expoAlertAccess';
+import { expoNotificationPermissions } from '@/services/alerts/expo/expoNotificationPermissions';
 import { setPlatform } from '@/test/support/platform';
 
 jest.mock('expo-notifications');
@@ -14,7 +14,7 @@ const CHANNEL = {
 };
 
 async function prepareChannel(overrides = {}) {
-  await expoAlertAccess.prepare({
+  await expoNotificationPermissions.prepare({
     channels: [{ ...CHANNEL, ...overrides }],
     validChannelIds: ['current', 'notification.unused.v1'],
     stopLabel: 'Stop',
@@ -88,7 +88,10 @@ describe('on Android', () => {
       { id: 'blocked', importance: AndroidImportance.NONE, sound: 'custom' },
       { id: 'silenced', importance: AndroidImportance.HIGH, sound: null },
     ]);
-    expect((await expoAlertAccess.read()).blockedChannelIds).toEqual(['blocked', 'silenced']);
+    expect((await expoNotificationPermissions.read()).blockedChannelIds).toEqual([
+      'blocked',
+      'silenced',
+    ]);
   });
 
   test.each([
@@ -98,7 +101,7 @@ describe('on Android', () => {
     [33, false],
   ])('on API level %d exactAlarmsRevocable is %s', async (apiLevel, expected) => {
     setPlatform('android', apiLevel);
-    expect((await expoAlertAccess.read()).exactAlarmsRevocable).toBe(expected);
+    expect((await expoNotificationPermissions.read()).exactAlarmsRevocable).toBe(expected);
   });
 
   test.each([
@@ -112,13 +115,13 @@ describe('on Android', () => {
         granted: false,
         canAskAgain,
       });
-      await expoAlertAccess.request();
+      await expoNotificationPermissions.request();
       expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(expected);
     },
   );
 
   test('openChannelSettings sends the package and channel id', async () => {
-    await expoAlertAccess.openChannelSettings('current');
+    await expoNotificationPermissions.openChannelSettings('current');
     expect(Linking.sendIntent).toHaveBeenCalledWith(
       'android.settings.CHANNEL_NOTIFICATION_SETTINGS',
       [
@@ -149,7 +152,7 @@ describe('on iOS', () => {
       granted: true,
       ios: { allowsSound: false },
     });
-    expect(await expoAlertAccess.read()).toMatchObject({
+    expect(await expoNotificationPermissions.read()).toMatchObject({
       soundsOn: false,
       blockedChannelIds: null,
     });

@@ -1,12 +1,18 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import appConfig from '@/app.json';
-import type { AlertAccess, AlertChannel, AlertSetup } from '../AlertAccess';
+import type { NotificationPermissions, AlertChannel, AlertSetup } from '../NotificationPermissions';
 import { isAlertChannelId } from '../channels';
-import { ATHAN_CATEGORY, STOP_ACTION } from './payload';
+import { CATEGORY_BUTTONS } from '../categories';
 
-/** From Android 13 the app holds USE_EXACT_ALARM, which the user cannot withdraw. */
-const ANDROID_12_API_LEVELS = [31, 32];
+/** NotificationManager.INTERRUPTION_FILTER_ALL. Each greater value is a Do Not Disturb mode. */
+const INTERRUPTION_FILTER_ALL = 1;
+
+interface AndroidPermissionDetails {
+  interruptionFilter?: number;
+  /** Added by patches/expo-notifications. */
+  canScheduleExactAlarms?: boolean;
+}
 
 function settingsFor({ name, sound, usage }: AlertChannel): Notifications.NotificationChannelInput {
   const { ALARM, NOTIFICATION } = Notifications.AndroidAudioUsage;
@@ -41,28 +47,31 @@ async function silentChannelIds(): Promise<string[]> {
     .map(({ id }) => id);
 }
 
-export const expoAlertAccess: AlertAccess = {
+export const expoNotificationPermissions: NotificationPermissions = {
   async prepare(setup) {
     if (Platform.OS === 'android') await prepareChannels(setup);
-    // An action that does not open the app reaches no listener once the app is dead.
-    await Notifications.setNotificationCategoryAsync(ATHAN_CATEGORY, [
-      {
-        identifier: STOP_ACTION,
-        buttonTitle: setup.stopLabel,
-        options: { opensAppToForeground: true },
-      },
-    ]);
+    for (const [category, buttons] of Object.entries(CATEGORY_BUTTONS)) {
+      const actions = buttons.map((button) => ({
+        identifier: button,
+        buttonTitle: setup.buttonLabels[button],
+        // Android runs a background task without an unlock. On iOS only opening the app reaches JS.
+        options: { opensAppToForeground: Platform.OS === 'ios' },
+      }));
+      await Notifications.setNotificationCategoryAsync(category, actions);
+    }
   },
 
   async read() {
-    const { granted, canAskAgain, ios } = await Notifications.getPermissionsAsync();
+    const { granted, canAskAgain, ios, android } = await Notifications.getPermissionsAsync();
+    const { interruptionFilter, canScheduleExactAlarms }: AndroidPermissionDetails = android ?? {};
     return {
       granted,
       canAsk: !granted && canAskAgain,
       soundsOn: ios?.allowsSound ?? null,
       blockedChannelIds: Platform.OS === 'android' ? await silentChannelIds() : null,
-      exactAlarmsRevocable:
-        Platform.OS === 'android' && ANDROID_12_API_LEVELS.includes(Platform.Version),
+      exactAlarmsOn: canScheduleExactAlarms ?? true,
+      doNotDisturbOn:
+        interruptionFilter === undefined ? null : interruptionFilter > INTERRUPTION_FILTER_ALL,
     };
   },
 
@@ -80,4 +89,6 @@ export const expoAlertAccess: AlertAccess = {
     ]),
 
   openExactAlarmSettings: () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
+
+  openDoNotDisturbSettings: () => Linking.sendIntent('android.settings.ZEN_MODE_PRIORITY_SETTINGS'),
 };
