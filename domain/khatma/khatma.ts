@@ -21,22 +21,13 @@ export interface FinishedPlan {
   dayCount: number;
 }
 
-interface LogSummary {
+interface DateSpan {
   firstDate: CivilDate;
   lastDate: CivilDate;
-  completedUnits: number;
 }
 
-function summarizeLogsByPlanId(logs: readonly KhatmaLog[]): Map<number, LogSummary> {
-  const summaries = new Map<number, LogSummary>();
-  for (const { planId, date, toUnit } of logs) {
-    const summary = summaries.get(planId) ?? { firstDate: date, lastDate: date, completedUnits: 0 };
-    if (date < summary.firstDate) summary.firstDate = date;
-    if (date > summary.lastDate) summary.lastDate = date;
-    if (toUnit > summary.completedUnits) summary.completedUnits = toUnit;
-    summaries.set(planId, summary);
-  }
-  return summaries;
+function listPlanLogs({ khatmaLogs }: Khatma, plan: KhatmaPlan): KhatmaLog[] {
+  return khatmaLogs.filter(({ planId }) => planId === plan.id);
 }
 
 export function applyProgress(plan: KhatmaPlan, unitCount: number): KhatmaPlan {
@@ -49,16 +40,13 @@ export function applyProgress(plan: KhatmaPlan, unitCount: number): KhatmaPlan {
  * Recomputes the progress of active plans from their logs. The stored `completedUnits` applies only
  * to a plan without logs, so that it preserves the progress if the logs are lost.
  */
-export function deriveProgress({ khatmaPlans, khatmaLogs }: Khatma): Khatma {
-  const summaries = summarizeLogsByPlanId(khatmaLogs);
-  return {
-    khatmaLogs,
-    khatmaPlans: khatmaPlans.map((plan) =>
-      plan.status === 'active'
-        ? applyProgress(plan, (summaries.get(plan.id) ?? plan).completedUnits)
-        : plan,
-    ),
-  };
+export function deriveProgress(khatma: Khatma): Khatma {
+  const khatmaPlans = khatma.khatmaPlans.map((plan) => {
+    if (plan.status !== 'active') return plan;
+    const toUnits = listPlanLogs(khatma, plan).map(({ toUnit }) => toUnit);
+    return applyProgress(plan, toUnits.length > 0 ? Math.max(...toUnits) : plan.completedUnits);
+  });
+  return { ...khatma, khatmaPlans };
 }
 
 export function getActivePlan({ khatmaPlans }: Khatma): KhatmaPlan | undefined {
@@ -107,20 +95,30 @@ export function getStreak(
   const lastLog = getLastLog(khatma, plan);
   if (!lastLog || daysBetween(lastLog.date, earliestMarkableDate) > 1) return 0;
   const loggedDates = new Set(
-    khatma.khatmaLogs.filter(({ planId }) => planId === plan.id).map(({ date }) => date),
+    listPlanLogs(khatma, plan).map(({ date }) => date),
   );
   let streak = 1;
   while (loggedDates.has(addDays(lastLog.date, -streak))) streak++;
   return streak;
 }
 
+function getLogSpansByPlanId(logs: readonly KhatmaLog[]): Map<number, DateSpan> {
+  const spans = new Map<number, DateSpan>();
+  for (const { planId, date } of logs) {
+    const span = spans.get(planId);
+    if (!span) spans.set(planId, { firstDate: date, lastDate: date });
+    else if (date > span.lastDate) span.lastDate = date;
+  }
+  return spans;
+}
+
 /** Newest first. */
 export function listFinishedPlans({ khatmaPlans, khatmaLogs }: Khatma): FinishedPlan[] {
-  const summaries = summarizeLogsByPlanId(khatmaLogs);
+  const spans = getLogSpansByPlanId(khatmaLogs);
   return khatmaPlans
     .filter(({ status }) => status === 'completed')
     .map((plan) => {
-      const { firstDate, lastDate } = summaries.get(plan.id) ?? {
+      const { firstDate, lastDate } = spans.get(plan.id) ?? {
         firstDate: plan.startDate,
         lastDate: getTargetDate(plan),
       };
