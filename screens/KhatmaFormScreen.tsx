@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { DatePicker } from '@/components/calendar/DatePicker';
+import { ForecastSummary } from '@/components/khatma/ForecastSummary';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -9,7 +10,6 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Segmented } from '@/components/ui/Segmented';
-import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/constants/routes';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -53,12 +53,7 @@ export default function KhatmaFormScreen({ navigation }: ScreenProps<'KhatmaForm
       footer={
         <>
           {forecast && !forecast.isOverdue && (
-            <Text kind="secondary" aria-live="polite" centred>
-              {[
-                t(`khatma.daily.${values.unit}`, { count: forecast.dailyUnits }),
-                t('khatma.ends', { date: date(forecast.endDate) }),
-              ].join(' · ')}
-            </Text>
+            <ForecastSummary forecast={forecast} unit={values.unit} />
           )}
           <Button label={t('common.save')} onPress={savePlan} />
         </>

@@ -106,5 +106,5 @@ export function RoundReader({ title, round, onInput, onClose }: Props): ReactNod
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginTop: SPACE.xs },
 });

@@ -40,7 +40,7 @@ export function PortionCard({
           ? t('khatma.waiting', { date: formatDate(plan.startDate) })
           : t(`${keyPrefix}.portion`)}
       </Text>
-      <Text kind="title" centred color={primary}>
+      <Text kind="title" centred color={primary} maxFontSizeMultiplier={1.3}>
         {from === to
           ? `${t(`khatma.${plan.unit}`)} ${from}`
           : t(`khatma.range.${plan.unit}`, { from, to })}

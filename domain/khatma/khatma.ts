@@ -94,9 +94,7 @@ export function getStreak(
 ): number {
   const lastLog = getLastLog(khatma, plan);
   if (!lastLog || daysBetween(lastLog.date, earliestMarkableDate) > 1) return 0;
-  const loggedDates = new Set(
-    listPlanLogs(khatma, plan).map(({ date }) => date),
-  );
+  const loggedDates = new Set(listPlanLogs(khatma, plan).map(({ date }) => date));
   let streak = 1;
   while (loggedDates.has(addDays(lastLog.date, -streak))) streak++;
   return streak;

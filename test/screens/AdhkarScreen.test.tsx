@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { listAdhkar } from '@/services/adhkar/catalog';
 import { advanceTimers, pressControl, renderApp } from '@/test/support/renderApp';
 import { createFakeServices } from '@/test/support/services';
 
@@ -26,8 +27,14 @@ const SLEEP_TAP_COUNT = 13;
 
 describe('After prayer', () => {
   test('starts a new round at the next prayer', async () => {
-    await openCategory(/After prayer/, '2027-01-07T07:00Z');
-    await tapCounter(4);
+    const dhikrProgress = listAdhkar('afterPrayer').map(({ id, repeat }) => ({
+      dhikrId: id,
+      roundId: 'fajr.2027-01-07',
+      date: '2027-01-07',
+      count: repeat,
+    }));
+    await openCategory(/After prayer/, '2027-01-07T07:00Z', { dhikrProgress });
+    await screen.findByText('All done');
     await pressControl('Back');
     await setTime('2027-01-07T12:40Z');
     await pressControl(/After prayer/);

@@ -69,7 +69,8 @@ describe('editing on day 12', () => {
 
   test('shows the daily portion and the end date', async () => {
     await enterTargetDays('15');
-    expect(screen.getByText('95 pages a day · Ends on 15 January 2027')).toBeOnTheScreen();
+    expect(screen.getByText('95 pages a day')).toBeOnTheScreen();
+    expect(screen.getByText('Ends on 15 January 2027')).toBeOnTheScreen();
   });
 
   test('refuses a plan that has ended', async () => {
@@ -97,7 +98,8 @@ test('extending a juz plan that is behind shows its true end date', async () => 
   await openKhatma('2027-01-21T10:00Z', buildKhatma({ unit: 'juz' }, listIndexes(5)));
   await pressControl(/Edit plan/);
   await enterTargetDays('40');
-  expect(screen.getByText('2 juz a day · Ends on 9 February 2027')).toBeOnTheScreen();
+  expect(screen.getByText('2 juz a day')).toBeOnTheScreen();
+  expect(screen.getByText('Ends on 9 February 2027')).toBeOnTheScreen();
   expect(screen.queryByText(/finish early/)).toBeNull();
 });
 

@@ -1,12 +1,36 @@
 import * as v from 'valibot';
 import type { Khatma } from '@/domain/khatma/khatma';
-import { KHATMA_STATUSES, KHATMA_UNITS, TARGET_DAYS, TOTAL_UNITS } from '@/domain/khatma/plan';
+import {
+  KHATMA_STATUSES,
+  KHATMA_UNITS,
+  type KhatmaLog,
+  TARGET_DAYS,
+  TOTAL_UNITS,
+} from '@/domain/khatma/plan';
+import { isJsonObject } from '../json';
 import type { RecordDefinitions } from '../recordDefinition';
 import { civilDateSchema, createIntegerSchema, createListSchema } from '../schemas';
 
 export type KhatmaRecords = Khatma;
 
-const unitCountSchema = createIntegerSchema({ min: 0, max: TOTAL_UNITS.page });
+function isUnitCount(value: unknown): boolean {
+  return (
+    typeof value === 'number' && Number.isInteger(value) && value >= 0 && value <= TOTAL_UNITS.page
+  );
+}
+
+/** A predicate, because `v.object` would copy each of thousands of logs. */
+function isKhatmaLog(value: unknown): boolean {
+  return (
+    isJsonObject(value) &&
+    typeof value.id === 'number' &&
+    typeof value.planId === 'number' &&
+    typeof value.date === 'string' &&
+    v.ISO_DATE_REGEX.test(value.date) &&
+    isUnitCount(value.fromUnit) &&
+    isUnitCount(value.toUnit)
+  );
+}
 
 export const KHATMA_DEFINITIONS: RecordDefinitions<KhatmaRecords> = {
   khatmaPlans: {
@@ -18,7 +42,7 @@ export const KHATMA_DEFINITIONS: RecordDefinitions<KhatmaRecords> = {
           startDate: civilDateSchema,
           targetDays: v.fallback(createIntegerSchema(TARGET_DAYS), TARGET_DAYS.default),
           unit: v.fallback(v.picklist(KHATMA_UNITS), 'page'),
-          completedUnits: v.fallback(unitCountSchema, 0),
+          completedUnits: v.fallback(v.custom<number>(isUnitCount), 0),
           status: v.fallback(v.picklist(KHATMA_STATUSES), 'active'),
           createdAt: v.fallback(v.number(), 0),
         }),
@@ -29,15 +53,7 @@ export const KHATMA_DEFINITIONS: RecordDefinitions<KhatmaRecords> = {
   },
   khatmaLogs: {
     migrations: [],
-    schema: createListSchema(
-      v.object({
-        id: v.fallback(v.number(), 0),
-        planId: v.number(),
-        date: civilDateSchema,
-        fromUnit: unitCountSchema,
-        toUnit: unitCountSchema,
-      }),
-    ),
+    schema: createListSchema(v.custom<KhatmaLog>(isKhatmaLog)),
     getDefault: () => [],
   },
 };

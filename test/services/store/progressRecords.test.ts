@@ -24,3 +24,16 @@ test('marking continues from the logs if completedUnits is invalid', async () =>
   await markKhatmaDay(store, '2027-01-19');
   expect(store.get('khatmaLogs').at(-1)).toMatchObject({ fromUnit: 365, toUnit: 384 });
 });
+
+test.each([null, { date: 'invalid' }, { toUnit: 605 }, { planId: '1' }])(
+  'a log with %j is dropped and reported',
+  async (fields) => {
+    const [firstLog, secondLog] = buildKhatma({}, [0, 1]).khatmaLogs;
+    const khatmaLogs = [fields && { ...firstLog, ...fields }, secondLog];
+    const { store } = await createLoadedStore(
+      Object.fromEntries(buildStorageEntries({ khatmaLogs })),
+    );
+    expect(store.get('khatmaLogs')).toEqual([secondLog]);
+    expect(store.getStorageError()).toBe('damaged');
+  },
+);
