@@ -1,6 +1,7 @@
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: {
+    '\\.mp3$': 'jest-expo/src/preset/assetFileTransformer.js',
     '\\.[jt]sx?$': [
       'babel-jest',
       {

@@ -49,7 +49,7 @@ test.each([
   ['Calendar', 'January 2027'],
   ['Ramadan', '32 days until Ramadan'],
   ['Khatma', 'Start a khatma'],
-  ['Settings', 'Automatic · Moonsighting Committee'],
+  ['Settings', 'Automatic · London Unified'],
 ])('the %s tab renders with native components', async (tabName, expectedText) => {
   await renderApp();
   await pressControl(tabName, 'tab');

@@ -11,7 +11,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-audio', () => ({}));
-jest.mock('expo-background-task');
+jest.mock('expo-background-task', () => ({
+  ...jest.requireActual('expo-background-task'),
+  registerTaskAsync: jest.fn(async () => {}),
+}));
 jest.mock('expo-localization', () => ({ getCalendars: () => [{}], getLocales: () => [] }));
 jest.mock('expo-notifications');
 jest.mock('expo-task-manager');
@@ -24,6 +27,7 @@ beforeEach(async () => {
   await AsyncStorage.multiSet(buildStorageEntries({ settings: { language: 'ar' } }));
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
   Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([]);
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue([]);
   Notifications.getNotificationChannelsAsync.mockResolvedValue([]);
 });
 
@@ -36,7 +40,7 @@ describe.each(['ios', 'android'])('the background task on %s', (os) => {
 
   test('schedules seven days of alarms from stored records', async () => {
     expect(await runTask()).toBe(BackgroundTaskResult.Success);
-    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(36);
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(37);
   });
 
   test('uses the stored language', async () => {

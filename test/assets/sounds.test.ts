@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { CLIP_SECONDS } from '@/assets/sounds/voices/files';
 import { SUHOOR_CHIME, VOICES } from '@/services/audio/voices';
 import { readWavInfo, WAV_FORMAT_PCM } from '@/test/support/wav';
 
@@ -22,6 +23,11 @@ describe.each(clipPaths)('iOS clip %s', (path) => {
 describe.each(voiceFiles)('voice file %s', (file) => {
   test('is a valid Android resource name', () => {
     expect(file).toMatch(/^[a-z][a-z0-9_]*$/);
+  });
+
+  test('has the duration of its clip in CLIP_SECONDS', () => {
+    const { durationSeconds } = readWavInfo(`assets/sounds/voices/${file}.wav`);
+    expect(CLIP_SECONDS[file]).toBeCloseTo(durationSeconds, 1);
   });
 
   test('ends with its content hash, so that a changed sound gets a new channel', () => {

@@ -6,11 +6,13 @@ export const ATHAN_ALERT = {
   body: 'Dhuhr 12:12 · London',
   sound: { type: 'athan', file: 'athan_example' },
   channelId: 'notification.athan_example.v1',
+  isWakeAlarm: false,
+  timeoutMs: 600_000,
   opens: { screen: 'athan', prayer: 'dhuhr' },
 };
 
-const { id, kind, fireAt, sound, opens } = ATHAN_ALERT;
-export const ATHAN_PAYLOAD = { id, kind, fireAt, sound, opens };
+const { id, kind, fireAt, sound, channelId, opens } = ATHAN_ALERT;
+export const ATHAN_PAYLOAD = { id, kind, fireAt, sound, channelId, opens };
 
 /** Builds an expo-notifications request whose data is ATHAN_PAYLOAD merged with `overrides`. */
 export function buildNotificationRequest(overrides = {}) {

@@ -8,15 +8,18 @@ import { getRecordKey } from '@/services/store/envelope';
 import { serializeRecord } from '@/services/store/readRecord';
 import { LONDON } from './localities';
 
-/** Overrides that enable every alert type: 16 alarms per day in Ramadan, before merging. */
+/** Overrides that enable every alert type: 22 alarms per day in Ramadan, before merging. */
 export const ALL_ALERTS_ENABLED = {
   settings: { morningReminder: '08:03', eveningReminder: '16:41' },
   prayerAlerts: byPrayer((prayer) => ({
     mode: prayer === 'sunrise' ? 'notify' : 'athan',
     preMinutes: 10,
+    wakeMe: true,
   })),
   ramadanAlarm: { suhoorEnabled: true, iftarEnabled: true },
 };
+
+export const ALL_PRAYERS_SILENT = byPrayer(() => ({ mode: 'silent' }));
 
 /** Builds an active Place from `locality`, which may override any field of a Place. */
 export function buildPlace(locality = LONDON, adjustments = {}) {

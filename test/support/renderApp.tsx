@@ -23,7 +23,15 @@ export async function toggleSwitch(name) {
   await advanceTimers();
 }
 
+let lastPressTime = 0;
+
+/** Presses `element` a second after the previous press, so that the two are not a double tap. */
+export function pressElement(element, delayMs = 1000) {
+  lastPressTime += delayMs;
+  fireEvent.press(element, { timeStamp: lastPressTime, nativeEvent: { pageX: 0, pageY: 0 } });
+}
+
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  pressElement(await screen.findByRole(role, { name }));
   await advanceTimers();
 }

@@ -1,27 +1,14 @@
-import { planAlarms } from '@/domain/alerts/plan';
 import { byPrayer } from '@/domain/prayer/prayers';
 import { daysFrom } from '@/domain/time/civilDate';
 import { MINUTE } from '@/domain/time/instant';
 import { MAKKAH, REYKJAVIK, TORONTO } from '@/test/support/localities';
-import { ALL_ALERTS_ENABLED, buildAlertRecords } from '@/test/support/records';
+import { createPlan, findAlarm, listEventIds } from '@/test/support/plans';
+import { ALL_ALERTS_ENABLED } from '@/test/support/records';
 
 const JANUARY = '2027-01-07T00:00Z';
 const RAMADAN = '2027-02-10T00:00Z';
 
-function createPlan(now, overrides = {}) {
-  return planAlarms(buildAlertRecords(overrides), Date.parse(now));
-}
 
-function findAlarm(alarms, id) {
-  return alarms.find((alarm) => alarm.id === id);
-}
-
-/** Returns the ids of all reasons that start with `prefix`, including merged reasons. */
-function listReasonIds(alarms, prefix) {
-  return alarms
-    .flatMap((alarm) => alarm.reasons.map(({ id }) => id))
-    .filter((id) => id.startsWith(prefix));
-}
 
 describe('default settings', () => {
   test('plan five athans a day for seven days', () => {
@@ -29,7 +16,7 @@ describe('default settings', () => {
   });
 
   test('plan nothing for sunrise', () => {
-    expect(listReasonIds(createPlan(JANUARY), 'prayer.sunrise')).toEqual([]);
+    expect(listEventIds(createPlan(JANUARY), 'prayer.sunrise')).toEqual([]);
   });
 
   test('end the plan with the renewal notice', () => {
@@ -56,7 +43,7 @@ describe('per-prayer settings', () => {
 
   test('an adjustment keeps the alarm ids', () => {
     const adjusted = createPlan(JANUARY, { adjustments: { isha: 5 } });
-    expect(listReasonIds(adjusted, '')).toEqual(listReasonIds(createPlan(JANUARY), ''));
+    expect(listEventIds(adjusted, '')).toEqual(listEventIds(createPlan(JANUARY), ''));
   });
 });
 
@@ -76,16 +63,28 @@ describe('with every alert enabled', () => {
     'suhoor',
     'iftar',
   ])('%s is planned for all seven days', (prefix) => {
-    expect(listReasonIds(alarms, prefix)).toHaveLength(7);
+    expect(listEventIds(alarms, prefix)).toHaveLength(7);
   });
 
-  test('optional alarms fill the remaining slots soonest first', () => {
-    expect(listReasonIds(alarms, 'pre.fajr')).toEqual([
-      'pre.fajr.2027-02-10',
-      'pre.fajr.2027-02-11',
-      'pre.fajr.2027-02-12',
+  test('the next two mornings’ repeats come before early reminders', () => {
+    expect(listEventIds(alarms, 'repeat3')).toEqual([
+      'repeat3.suhoor.fajr.2027-02-10',
+      'repeat3.prayer.fajr.2027-02-10',
+      'repeat3.suhoor.fajr.2027-02-11',
+      'repeat3.prayer.fajr.2027-02-11',
     ]);
   });
+
+  test('early reminders fill the remaining slots soonest first', () => {
+    expect(listEventIds(alarms, 'pre.fajr')).toEqual(['pre.fajr.2027-02-10']);
+  });
+
+  test.each(['pre.isha', 'dhikr.evening', 'prayer.sunrise', 'repeat3.suhoor', 'repeat3.prayer'])(
+    'with Android’s capacity %s is planned for all seven days',
+    (prefix) => {
+      expect(listEventIds(createPlan(RAMADAN, ALL_ALERTS_ENABLED, 399), prefix)).toHaveLength(7);
+    },
+  );
 });
 
 describe('time zones', () => {
@@ -122,16 +121,33 @@ describe('Ramadan', () => {
     ['2027-03-05', 0, daysFrom('2027-03-05', 4)],
   ])('a plan from %s with hijriOffset %d has Suhoor on %j', (now, hijriOffset, expectedDates) => {
     const alarms = createPlan(now, { ramadanAlarm, settings: { hijriOffset } });
-    expect(listReasonIds(alarms, 'suhoor')).toEqual(
+    expect(listEventIds(alarms, 'suhoor')).toEqual(
       expectedDates.map((date) => `suhoor.fajr.${date}`),
     );
+  });
+
+  test.each([
+    ['2027-02-05', 'sighting.2027-02-06'],
+    ['2027-03-05', 'sighting.2027-03-08'],
+  ])('a plan from %s asks about the new moon in %s', (now, expectedId) => {
+    expect(listEventIds(createPlan(now, { ramadanAlarm }), 'sighting')).toEqual([expectedId]);
+  });
+
+  test('without a Ramadan alarm no notification asks about the new moon', () => {
+    expect(listEventIds(createPlan('2027-03-05'), 'sighting')).toEqual([]);
+  });
+
+  test('an announced 30th day gets its Suhoor', () => {
+    const ramadanAnnouncements = [{ year: 1448, start: '2027-02-08', dayCount: 30 }];
+    const alarms = createPlan('2027-03-08T20:00Z', { ramadanAlarm, ramadanAnnouncements });
+    expect(listEventIds(alarms, 'suhoor')).toEqual(['suhoor.fajr.2027-03-09']);
   });
 
   test('Iftar merges into the Maghrib athan', () => {
     const alarm = findAlarm(createPlan(RAMADAN, { ramadanAlarm }), 'prayer.maghrib.2027-02-10');
     expect(alarm).toMatchObject({
       sound: 'athan',
-      reasons: [{ kind: 'prayer' }, { kind: 'iftar' }],
+      events: [{ kind: 'prayer' }, { kind: 'iftar' }],
     });
   });
 
@@ -143,11 +159,20 @@ describe('Ramadan', () => {
       ramadanAlarm: { ...ramadanAlarm, suhoorMinutesBefore: 0 },
       prayerAlerts: { fajr: { mode } },
     });
-    expect(alarms[0]).toMatchObject({ sound, reasons: [{ kind: 'prayer' }, { kind: 'suhoor' }] });
+    expect(alarms[0]).toMatchObject({ sound, events: [{ kind: 'prayer' }, { kind: 'suhoor' }] });
   });
 });
 
 describe('mute', () => {
+  test.each([
+    ['11:12', 'athan'],
+    ['11:13', 'none'],
+  ])('for one hour from %s gives Dhuhr at 12:12 the sound "%s"', (time, expected) => {
+    const now = `2027-01-07T${time}Z`;
+    const alarms = createPlan(now, { mute: { from: Date.parse(now), span: 'oneHour' } });
+    expect(findAlarm(alarms, 'prayer.dhuhr.2027-01-07').sound).toBe(expected);
+  });
+
   test.each([
     ['prayer.dhuhr.2027-06-21', 'none'],
     ['prayer.asr.2027-06-21', 'athan'],

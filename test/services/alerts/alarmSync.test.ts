@@ -1,7 +1,8 @@
 import { DAY, MINUTE, SECOND } from '@/domain/time/instant';
 import { setPrayerAdjustment } from '@/services/actions/places';
-import { CALL_TIMEOUT } from '@/services/alerts/reconcile';
-import { ALL_ALERTS_ENABLED } from '@/test/support/records';
+import { clearAllData } from '@/services/actions/clearAllData';
+import { CALL_TIMEOUT } from '@/services/alerts/nativeCalls';
+import { ALL_ALERTS_ENABLED, ALL_PRAYERS_SILENT } from '@/test/support/records';
 import {
   createSyncedCore,
   createTestCore,
@@ -11,8 +12,8 @@ import {
   updateSettings,
 } from '@/test/support/services';
 
-/** 35 prayers and the renewal notice. */
-const DEFAULT_ALARM_COUNT = 36;
+/** 35 prayers and two renewal notices. */
+const DEFAULT_ALARM_COUNT = 37;
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -42,12 +43,19 @@ describe('around prayer time', () => {
     expect(alerts.queue.has(DHUHR.id)).toBe(true);
   });
 
-  test('an alarm moved to under two seconds away does not fire at its old time', async () => {
+  test('an overdue alarm takes a slot from the optional alarms', async () => {
+    const { sync, clock, alerts } = await createSyncedCore(ALL_ALERTS_ENABLED);
+    clock.advanceTo(DHUHR.fireAt + 5 * MINUTE);
+    await sync.run();
+    expect([alerts.queue.size, alerts.pending().at(-1).id]).toEqual([63, 'renew']);
+  });
+
+  test('an alarm moved to under two seconds away fires two seconds late', async () => {
     const core = await createSyncedCore();
     core.clock.advanceTo(DHUHR.fireAt - 30 * MINUTE - SECOND);
     await setPrayerAdjustment(core.store, core.store.get('places')[0], 'dhuhr', -30);
     await core.sync.run();
-    expect(core.alerts.queue.has(DHUHR.id)).toBe(false);
+    expect(core.alerts.queue.get(DHUHR.id).fireAt).toBe(DHUHR.fireAt - 30 * MINUTE + 2 * SECOND);
   });
 });
 
@@ -57,6 +65,26 @@ describe('scheduling', () => {
     jest.spyOn(scheduler, 'schedule');
     await Promise.all([sync.run(), sync.run(), sync.run()]);
     expect(scheduler.schedule).toHaveBeenCalledTimes(DEFAULT_ALARM_COUNT);
+  });
+
+  test('a change made during a sync is applied by the sync that it requests', async () => {
+    const core = await createSyncedCore();
+    let secondRun;
+    jest.spyOn(core.permissions, 'prepare').mockImplementationOnce(async () => {
+      await updatePrayerAlert(core, 'dhuhr', { mode: 'silent' });
+      secondRun = core.sync.run();
+    });
+    await core.sync.run();
+    await secondRun;
+    expect(core.alerts.queue.has(DHUHR.id)).toBe(false);
+  });
+
+  test('old notifications are dismissed, except the latest', async () => {
+    const { sync, clock, alerts } = await createSyncedCore();
+    clock.advanceTo(Date.parse('2027-01-07T22:00Z'));
+    alerts.fireDue(clock.now(), false);
+    await sync.run();
+    expect([...alerts.presented.keys()]).toEqual(['prayer.isha.2027-01-07']);
   });
 
   test('listed alarms are scheduled again, as a force-stop requires', async () => {
@@ -99,7 +127,7 @@ describe('scheduling', () => {
     });
     clock.advanceTo(clock.now() - 30 * DAY);
     await sync.run();
-    expect(alarmCounts).toHaveLength(62);
+    expect(alarmCounts).toHaveLength(61);
     expect(alarmCounts).not.toContain(0);
   });
 });
@@ -117,7 +145,46 @@ describe('failures', () => {
     jest.spyOn(scheduler, 'schedule').mockReturnValueOnce(new Promise(() => {}));
     const statusPromise = sync.run();
     await jest.advanceTimersByTimeAsync(CALL_TIMEOUT);
-    expect((await statusPromise).failed).toBe(true);
+    expect((await statusPromise).failure).toBe('scheduler');
+  });
+
+  test('a call that completes after its timeout does not restore an old time', async () => {
+    const core = await createSyncedCore();
+    const { schedule } = core.scheduler;
+    jest.spyOn(core.scheduler, 'schedule').mockImplementationOnce(async (alert) => {
+      await new Promise((resolve) => setTimeout(resolve, 2 * CALL_TIMEOUT));
+      return schedule(alert);
+    });
+    await Promise.all([core.sync.run(), jest.advanceTimersByTimeAsync(CALL_TIMEOUT)]);
+    await setPrayerAdjustment(core.store, core.store.get('places')[0], 'dhuhr', 5);
+    await core.sync.run();
+    await jest.advanceTimersByTimeAsync(CALL_TIMEOUT);
+    expect(core.alerts.queue.get(DHUHR.id).fireAt).toBe(DHUHR.fireAt + 5 * MINUTE);
+  });
+
+  test('a write that never settles does not delay the alarms', async () => {
+    const core = createTestCore();
+    core.storage.multiSet.mockReturnValue(new Promise(() => {}));
+    void core.sync.run();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(core.alerts.queue.size).toBe(DEFAULT_ALARM_COUNT);
+  });
+
+  test.each(['ramadanAlarm', 'ramadanAnnouncements', 'mute', 'announcements', 'scheduledAlarms'])(
+    'a truncated %s record does not stop the athan',
+    async (name) => {
+      const core = createTestCore();
+      core.storage.entries.set(`mizwala.${name}`, '{"version":1,"da');
+      await core.sync.run();
+      expect(core.alerts.queue.size).toBe(DEFAULT_ALARM_COUNT);
+    },
+  );
+
+  test('null in prayerAlerts does not unsilence an all-silent phone', async () => {
+    const core = await createSyncedCore({ prayerAlerts: ALL_PRAYERS_SILENT });
+    core.storage.entries.set('mizwala.prayerAlerts', '{"version":1,"data":null}');
+    await restartCore(core).sync.run();
+    expect(core.alerts.pending()).toEqual([]);
   });
 
   test('rejected cancellations never push the queue over 63 alarms', async () => {
@@ -157,9 +224,20 @@ describe('failures', () => {
   );
 });
 
-test('clearAll during a sync leaves no alarm', async () => {
-  const { sync, alerts } = createTestCore();
-  await Promise.all([sync.run(), sync.clearAll()]);
-  await sync.run();
-  expect(alerts.pending()).toEqual([]);
+test('Clear all during a sync leaves no alarm', async () => {
+  const core = await createSyncedCore();
+  let clearing;
+  jest.spyOn(core.permissions, 'prepare').mockImplementationOnce(async () => {
+    clearing = clearAllData(core);
+  });
+  await core.sync.run();
+  await clearing;
+  expect(core.alerts.pending()).toEqual([]);
+});
+
+test('a Clear all that was killed before cancelling alarms ends at the next start', async () => {
+  const core = await createSyncedCore();
+  await core.store.clear();
+  await restartCore(core).sync.run();
+  expect(core.alerts.pending()).toEqual([]);
 });

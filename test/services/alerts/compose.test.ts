@@ -53,3 +53,37 @@ test('Suhoor uses the alarm channel', async () => {
   const { channelId } = await getScheduledAlert('suhoor.fajr.2027-02-10', RAMADAN_OPTIONS);
   expect(channelId).toBe(`alarm.${SUHOOR_CHIME}.v1`);
 });
+
+test('Suhoor without Wake me follows the ringer', async () => {
+  const ramadanAlarm = { suhoorEnabled: true, suhoorWakeMe: false };
+  const alert = await getScheduledAlert('suhoor.fajr.2027-02-10', { ...RAMADAN_OPTIONS, ramadanAlarm });
+  expect(alert).toMatchObject({ channelId: `notification.${SUHOOR_CHIME}.v1`, isWakeAlarm: false });
+});
+
+test('Fajr with Wake me plays its athan on an alarm channel', async () => {
+  const alert = await getScheduledAlert('prayer.fajr.2027-01-08', { prayerAlerts: { fajr: { wakeMe: true } } });
+  expect(alert).toMatchObject({ channelId: `alarm.${VOICES[0].fajrFile}.v1`, isWakeAlarm: true });
+});
+
+test('a short athan has its own channel', async () => {
+  const { channelId } = await getScheduledAlert(DHUHR.id, { prayerAlerts: { dhuhr: { athanLength: 'short' } } });
+  expect(channelId).toBe(`notification.${VOICES[0].file}_short.v1`);
+});
+
+test('every channel that an alert names is created', async () => {
+  const prayerAlerts = { fajr: { wakeMe: true, athanLength: 'short' }, asr: { mode: 'notify' } };
+  const { alerts, sync } = await createSyncedCore({ ...RAMADAN_OPTIONS, prayerAlerts });
+  expect(new Set(sync.getResult().channels.map(({ id }) => id))).toEqual(
+    new Set(alerts.pending().map(({ channelId }) => channelId)),
+  );
+});
+
+test('a notification times out just before the next alert', async () => {
+  const options = { prayerAlerts: { dhuhr: { preMinutes: 2 } } };
+  expect((await getScheduledAlert('pre.dhuhr.2027-01-07', options)).timeoutMs).toBe(115_000);
+});
+
+test('a timeout never cuts a full athan short', async () => {
+  const options = { settings: { morningReminder: '12:13' } };
+  expect((await getScheduledAlert(DHUHR.id, options)).timeoutMs).toBe(300_000);
+});

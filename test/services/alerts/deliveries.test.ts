@@ -1,62 +1,63 @@
 import { MINUTE } from '@/domain/time/instant';
 import { followDeliveries } from '@/services/alerts/deliveries';
 import { VOICES } from '@/services/audio/voices';
-import { createSyncedCore, DHUHR, restartCore } from '@/test/support/services';
+import { createSyncedCore, DHUHR } from '@/test/support/services';
 
-beforeEach(() => jest.useFakeTimers());
+let core, navigate;
 
-/** Returns the array that collects each screen opening of `core`. */
-async function subscribeToOpenings(core) {
-  const openings = [];
+async function followAlerts(options) {
+  core = await createSyncedCore(options);
+  navigate = jest.fn();
   await core.store.load(['lastTap']);
-  followDeliveries(core, (opening) => openings.push(opening));
-  await jest.advanceTimersByTimeAsync(0);
-  return openings;
+  followDeliveries(core, navigate);
 }
 
-/** Delivers Dhuhr in the background and taps it `delayMinutes` later, before the app subscribes. */
-async function createCoreWithLaunchTap(delayMinutes = 0) {
-  const core = await createSyncedCore();
-  core.alerts.fireDue(DHUHR.fireAt, false);
+async function fireDhuhr(isForeground) {
+  core.clock.advanceTo(DHUHR.fireAt);
+  core.alerts.fireDue(DHUHR.fireAt, isForeground);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+async function tapDhuhr(delayMinutes = 0) {
   core.clock.advanceTo(DHUHR.fireAt + delayMinutes * MINUTE);
   core.alerts.tap(DHUHR.id);
-  return core;
+  await jest.advanceTimersByTimeAsync(0);
 }
 
-test.each([0, 20])('a tap %d minutes late opens the screen with sound', async (delayMinutes) => {
-  const openings = await subscribeToOpenings(await createCoreWithLaunchTap(delayMinutes));
-  expect(openings).toMatchObject([
-    { alert: DHUHR, play: { file: VOICES[0].file, occasion: 'tapped' } },
-  ]);
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await followAlerts();
 });
 
-test.each([21, 180])(
-  'a tap %d minutes late opens the screen without sound',
-  async (delayMinutes) => {
-    const openings = await subscribeToOpenings(await createCoreWithLaunchTap(delayMinutes));
-    expect(openings).toMatchObject([{ alert: DHUHR, play: null }]);
-  },
-);
+describe('after an athan in the background', () => {
+  beforeEach(() => fireDhuhr(false));
 
-test('a tap dismisses the notification, which stops its sound', async () => {
-  const core = await createCoreWithLaunchTap();
-  await subscribeToOpenings(core);
-  expect([...core.alerts.dismissed]).toEqual([DHUHR.id]);
+  test.each([0, 20])('a tap %d minutes late plays it, subject to silent mode', async (delayMinutes) => {
+    await tapDhuhr(delayMinutes);
+    expect(core.playback.getCurrent()).toMatchObject({ sound: { file: VOICES[0].file }, occasion: 'alert' });
+  });
+
+  test.each([21, 180])('a tap %d minutes late opens the screen without sound', async (delayMinutes) => {
+    await tapDhuhr(delayMinutes);
+    expect(navigate).toHaveBeenCalledTimes(1);
+    expect(core.player.play).not.toHaveBeenCalled();
+  });
+
+  test('a tap dismisses the notification, which stops its sound', async () => {
+    await tapDhuhr();
+    expect(core.alerts.presented.has(DHUHR.id)).toBe(false);
+  });
 });
 
-test('a tap that Android replays after a restart is ignored', async () => {
-  const core = await createCoreWithLaunchTap();
-  await subscribeToOpenings(core);
-  expect(await subscribeToOpenings(restartCore(core))).toEqual([]);
+test('a tap on the notification of an athan that played in the foreground does not replay it', async () => {
+  await fireDhuhr(true);
+  core.playback.stop();
+  await tapDhuhr(5);
+  expect(core.player.play).toHaveBeenCalledTimes(1);
 });
 
-test.each([
-  ['athan', [{ play: { occasion: 'automatic' } }]],
-  ['notify', []],
-])('a foreground delivery in %s mode opens %j', async (mode, expected) => {
-  const core = await createSyncedCore({ prayerAlerts: { dhuhr: { mode } } });
-  const openings = await subscribeToOpenings(core);
-  core.clock.advanceTo(DHUHR.fireAt);
-  core.alerts.fireDue(DHUHR.fireAt, true);
-  expect(openings).toMatchObject(expected);
+test('a notification without an athan opens nothing on arrival', async () => {
+  await followAlerts({ prayerAlerts: { dhuhr: { mode: 'notify' } } });
+  await fireDhuhr(true);
+  expect(navigate).not.toHaveBeenCalled();
 });

@@ -1,5 +1,6 @@
 import { HOUR, MINUTE } from '@/domain/time/instant';
-import { keepInSync, SETTLE_MS } from '@/services/alerts/keepInSync';
+import { startMute } from '@/services/actions/alerts';
+import { keepInSync, DEBOUNCE_MS } from '@/services/alerts/keepInSync';
 import { createSyncedCore, updateSettings } from '@/test/support/services';
 
 let core, runSpy, unsubscribe;
@@ -30,9 +31,14 @@ test.each([
 test('a burst of changes triggers one sync', async () => {
   for (const hijriOffset of [-2, -1, 0, 1, 2]) {
     await updateSettings(core, { hijriOffset });
-    await jest.advanceTimersByTimeAsync(SETTLE_MS / 2);
+    await jest.advanceTimersByTimeAsync(DEBOUNCE_MS / 2);
   }
-  await jest.advanceTimersByTimeAsync(SETTLE_MS);
+  await jest.advanceTimersByTimeAsync(DEBOUNCE_MS);
+  expect(runSpy).toHaveBeenCalledTimes(1);
+});
+
+test('a mute syncs without the debounce', () => {
+  void startMute(core.store, { from: core.clock.now(), span: 'oneHour' });
   expect(runSpy).toHaveBeenCalledTimes(1);
 });
 
@@ -52,5 +58,5 @@ test('a failed sync is retried within a minute', async () => {
   jest.spyOn(core.scheduler, 'schedule').mockRejectedValueOnce(new Error('schedule failed'));
   await core.sync.run();
   await jest.advanceTimersByTimeAsync(MINUTE);
-  expect(core.sync.status().failed).toBe(false);
+  expect(core.sync.getResult().failure).toBeNull();
 });

@@ -3,6 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 import { HOUR, SECOND } from '@/domain/time/instant';
 import { expoSoundPlayer } from '@/services/audio/expoSoundPlayer';
+import { setPlatform } from '@/test/support/platform';
 
 jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(),
@@ -14,10 +15,12 @@ jest.mock('expo-keep-awake', () => ({
 }));
 jest.mock('@/assets/sounds/voices/files', () => ({
   VOICE_FILES: { athan_example: 'voice asset' },
+  CLIP_SECONDS: { athan_example: 25 },
 }));
 jest.mock('@/assets/sounds/fallback_tone.mp3', () => 'fallback asset');
 
 const onEnd = jest.fn();
+const onError = jest.fn();
 
 function createMockPlayer() {
   const calls = [];
@@ -37,8 +40,9 @@ let stopPlayback;
 
 async function startPlayback(overrides = {}) {
   stopPlayback = expoSoundPlayer.play({
-    file: 'athan_example',
-    occasion: 'automatic',
+    sound: { file: 'athan_example' },
+    occasion: 'alert',
+    onError,
     title: 'Fajr',
     onEnd,
     ...overrides,
@@ -56,14 +60,16 @@ beforeEach(() => {
 afterEach(() => stopPlayback());
 
 test.each([
-  ['automatic', false],
-  ['tapped', true],
-  ['preview', true],
-])('occasion "%s" sets silent-mode and background playback to %s', async (occasion, expected) => {
+  ['ios', 'alert', false, false],
+  ['android', 'alert', false, true],
+  ['ios', 'requested', true, true],
+  ['android', 'preview', true, false],
+])('on %s occasion "%s" plays in silent mode: %s, and in the background: %s', async (os, occasion, playsInSilentMode, shouldPlayInBackground) => {
+  setPlatform(os);
   await startPlayback({ occasion });
   expect(setAudioModeAsync).toHaveBeenCalledWith({
-    playsInSilentMode: expected,
-    shouldPlayInBackground: expected,
+    playsInSilentMode,
+    shouldPlayInBackground,
     interruptionMode: 'doNotMix',
     allowsRecording: false,
     allowsBackgroundRecording: false,
@@ -71,13 +77,29 @@ test.each([
   });
 });
 
-test('a tapped athan activates the lock-screen controls', async () => {
-  const { player } = await startPlayback({ occasion: 'tapped' });
+test.each([
+  [24.9, 0],
+  [25, 1],
+])('at %d seconds a 25-second short athan has ended %d times', async (currentTime, expected) => {
+  const { emitStatus } = await startPlayback({ sound: { file: 'athan_example', isShort: true } });
+  emitStatus({ playing: true, currentTime });
+  expect(onEnd).toHaveBeenCalledTimes(expected);
+});
+
+test('on a silenced Android phone playback ends without an error', async () => {
+  await startPlayback();
+  await jest.advanceTimersByTimeAsync(5 * SECOND);
+  expect([onEnd.mock.calls.length, onError.mock.calls.length]).toEqual([1, 0]);
+});
+
+test('background playback activates the lock-screen controls', async () => {
+  const { player } = await startPlayback({ occasion: 'requested' });
   expect(player.setActiveForLockScreen).toHaveBeenCalledWith(true, { title: 'Fajr' });
 });
 
 test('playback ends on the finish event, not on a timer', async () => {
   const { emitStatus } = await startPlayback();
+  emitStatus({ playing: true });
   await jest.advanceTimersByTimeAsync(HOUR);
   expect(onEnd).not.toHaveBeenCalled();
   emitStatus({ didJustFinish: true });
@@ -105,11 +127,13 @@ test('the screen stays awake only while audio plays', async () => {
 });
 
 test.each([
-  ['automatic', 1],
-  ['tapped', 0],
+  ['ios', 'alert', 1],
+  ['android', 'alert', 0],
+  ['ios', 'requested', 0],
 ])(
-  'entering the background ends a playback with occasion "%s" %d times',
-  async (occasion, expected) => {
+  'on %s entering the background ends a playback with occasion "%s" %d times',
+  async (os, occasion, expected) => {
+    setPlatform(os);
     await startPlayback({ occasion });
     AppState.addEventListener.mock.lastCall[1]('background');
     expect(onEnd).toHaveBeenCalledTimes(expected);
@@ -131,7 +155,7 @@ describe('the fallback tone plays', () => {
   });
 
   test('for a file that is not bundled', async () => {
-    await startPlayback({ file: 'athan_removed' });
+    await startPlayback({ sound: { file: 'athan_removed' } });
     expect(createAudioPlayer.mock.calls).toEqual([['fallback asset']]);
   });
 });

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import * as Notifications from 'expo-notifications';
 import { expoAlertScheduler } from '@/services/alerts/expo/expoAlertScheduler';
 import { ATHAN_ALERT, ATHAN_PAYLOAD, buildNotificationRequest } from '@/test/support/notifications';
@@ -6,7 +7,8 @@ import { setPlatform } from '@/test/support/platform';
 jest.mock('expo-notifications');
 
 const { id, kind, fireAt, title, body, channelId } = ATHAN_ALERT;
-const SHARED_CONTENT = { title, body, data: ATHAN_PAYLOAD, categoryIdentifier: 'athan' };
+const ANDROID_OPTIONS = { isAlarmClock: true, isWakeAlarm: false, timeoutMs: 600_000 };
+const SHARED_CONTENT = { title, body, data: { ...ATHAN_PAYLOAD, ...ANDROID_OPTIONS }, categoryIdentifier: 'athan' };
 
 async function captureRequest(overrides = {}) {
   await expoAlertScheduler.schedule({ ...ATHAN_ALERT, ...overrides });
@@ -42,6 +44,38 @@ test('Android gets a date trigger with the channel id and a raw resource name', 
   });
 });
 
+test('the Android patch reads exactly the options that are sent', () => {
+  const { version } = jest.requireActual('expo-notifications/package.json');
+  const patch = readFileSync(`patches/expo-notifications+${version}.patch`, 'utf8');
+  const readKeys = [...patch.matchAll(/\.opt\w+\("(\w+)"\)/g)].map(([, key]) => key);
+  expect(readKeys.sort()).toEqual(Object.keys(ANDROID_OPTIONS));
+});
+
+test.each([
+  ['ios', 'athan_example.wav'],
+  ['android', 'athan_example_short'],
+])('on %s a short athan is sent as %s', async (os, expected) => {
+  setPlatform(os);
+  const { content } = await captureRequest({ sound: { ...ATHAN_ALERT.sound, isShort: true } });
+  expect(content.sound).toBe(expected);
+});
+
+test.each([
+  ['ios', 64],
+  ['android', 400],
+])('the capacity on %s is %d', (os, expected) => {
+  setPlatform(os);
+  expect(expoAlertScheduler.capacity).toBe(expected);
+});
+
+test('a wake alarm has the category with the "I’m awake" button', async () => {
+  expect((await captureRequest({ isWakeAlarm: true })).content.categoryIdentifier).toBe('wake');
+});
+
+test('a silent alert is not delivered as an alarm clock', async () => {
+  expect((await captureRequest({ sound: { type: 'none' } })).content.data.isAlarmClock).toBe(false);
+});
+
 describe.each(['ios', 'android'])('on %s', (os) => {
   beforeEach(() => setPlatform(os));
 
@@ -61,7 +95,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   test('listPending reads each alarm from content.data', async () => {
     Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([buildNotificationRequest()]);
     expect(await expoAlertScheduler.listPending()).toEqual([
-      { id, kind, fireAt, osNotificationId: id },
+      { id, kind, fireAt, channelId, osNotificationId: id },
     ]);
   });
 
