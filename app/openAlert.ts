@@ -1,5 +1,4 @@
 import {
-  CommonActions,
   type NavigationContainerRef,
   type NavigationState,
   StackActions,
@@ -8,7 +7,7 @@ import type { Routes } from '@/constants/routes';
 import type { Instant } from '@/domain/time/instant';
 import type { NavigationRequest } from '@/services/alerts/deliveries';
 
-type StackRoute = Partial<NavigationState['routes'][number]> & { name: string };
+type StackRoute = NavigationState['routes'][number];
 
 /** Screens that can hold unsaved input. */
 const FORM_ROUTE_NAMES: readonly string[] = [
@@ -26,17 +25,20 @@ export function openAlert(
 ): void {
   const { id: alertId, kind, fireAt, opens } = alert;
   const { category } = opens;
-  const routes = navigation.getRootState()?.routes ?? [];
+  const rootState = navigation.getRootState();
+  const routes = rootState?.routes ?? [];
   const baseRoutes = routes.filter(
     ({ name }) => name === 'Tabs' || FORM_ROUTE_NAMES.includes(name),
   );
   const athanRoutes = routes.filter(({ name }) => name === 'Athan');
 
   function setTopRoutes(topRoutes: StackRoute[]): void {
-    const newRoutes = [...baseRoutes, ...topRoutes] as NavigationState['routes'];
-    navigation.dispatch((state) =>
-      CommonActions.reset({ ...state, routes: newRoutes, index: newRoutes.length - 1 }),
-    );
+    const newRoutes = [...baseRoutes, ...topRoutes];
+    navigation.resetRoot({
+      ...rootState,
+      routes: newRoutes,
+      index: newRoutes.length - 1,
+    } as NavigationState);
   }
 
   if (opens.screen === 'athan') {

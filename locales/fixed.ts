@@ -26,7 +26,10 @@ export const ARABIC_PRAYER_NAMES: Record<Prayer, string> = {
 
 export const CREDITS = [
   ['astronomy', 'Adhan, Batoul Apps; Astronomy Engine, Don Cross (MIT)'],
-  ['cities', 'GeoNames, geonames.org (CC BY 4.0); country-coder (ISC)'],
+  [
+    'cities',
+    'GeoNames, geonames.org (CC BY 4.0); country-coder (ISC); timezone-boundary-builder, © OpenStreetMap contributors (ODbL)',
+  ],
   ['mushaf', 'quran-meta (MIT)'],
   ['declination', 'World Magnetic Model 2025, magvar (MIT)'],
   ['fonts', 'DSEG, keshikan; Scheherazade New, SIL (OFL 1.1)'],

@@ -30,11 +30,14 @@ describe('with default records', () => {
     expect(screen.getByText('8 Jan · 12:12')).toBeOnTheScreen();
   });
 
-  test.each([{ granted: false }, { soundsOn: false }])('permission %j links to system settings', async (permission) => {
-    await openAlertHealth(permission);
-    await pressControl('Open settings');
-    expect(services.device.openSettings).toHaveBeenCalledTimes(1);
-  });
+  test.each([{ granted: false }, { soundsOn: false }])(
+    'permission %j links to system settings',
+    async (permission) => {
+      await openAlertHealth(permission);
+      await pressControl('Open settings');
+      expect(services.device.openSettings).toHaveBeenCalledTimes(1);
+    },
+  );
 
   test('a withdrawn permission is not reported as an empty or working queue', async () => {
     await openAlertHealth({ granted: false });
@@ -124,5 +127,7 @@ test('reminders that end before the prayers have their own date', async () => {
     settings: { morningReminder: '07:00', eveningReminder: '17:00' },
   });
   await openAlertHealth();
-  expect(screen.getByText('Prayer alerts set through 14 Jan, reminders through 10 Jan')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Prayer alerts set through 14 Jan, reminders through 10 Jan'),
+  ).toBeOnTheScreen();
 });

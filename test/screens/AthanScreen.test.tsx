@@ -21,7 +21,8 @@ async function advanceTo(time, isForeground = true) {
   await advanceTimers();
 }
 
-const fireAlarm = (id, isForeground) => advanceTo(services.alerts.queue.get(id).fireAt, isForeground);
+const fireAlarm = (id, isForeground) =>
+  advanceTo(services.alerts.queue.get(id).fireAt, isForeground);
 const getPlayback = () => getAppServices(services).playback.getCurrent();
 
 async function tapAlert(id) {
@@ -31,7 +32,10 @@ async function tapAlert(id) {
 
 describe('during the athan', () => {
   beforeEach(async () => {
-    await launchApp({ prayerAlerts: { dhuhr: { preMinutes: 10 } }, settings: { morningReminder: '11:00' } });
+    await launchApp({
+      prayerAlerts: { dhuhr: { preMinutes: 10 } },
+      settings: { morningReminder: '11:00' },
+    });
     await fireAlarm(DHUHR.id);
   });
 

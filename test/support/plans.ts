@@ -12,5 +12,7 @@ export function findAlarm(alarms, id) {
 
 /** Returns the ids of all events that start with `prefix`, including merged events. */
 export function listEventIds(alarms, prefix) {
-  return alarms.flatMap((alarm) => alarm.events.map(({ id }) => id)).filter((id) => id.startsWith(prefix));
+  return alarms
+    .flatMap((alarm) => alarm.events.map(({ id }) => id))
+    .filter((id) => id.startsWith(prefix));
 }

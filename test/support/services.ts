@@ -46,7 +46,7 @@ function createFakeDevice(initialZone) {
       isForeground = value;
       foregroundListeners.notify(value);
     },
-    openSettings: jest.fn(),
+    openSettings: jest.fn(async () => {}),
     setLanguage: jest.fn(),
     tick: jest.fn(),
   };

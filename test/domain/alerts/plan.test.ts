@@ -8,8 +8,6 @@ import { ALL_ALERTS_ENABLED } from '@/test/support/records';
 const JANUARY = '2027-01-07T00:00Z';
 const RAMADAN = '2027-02-10T00:00Z';
 
-
-
 describe('default settings', () => {
   test('plan five athans a day for seven days', () => {
     expect(createPlan(JANUARY).filter(({ sound }) => sound === 'athan')).toHaveLength(35);

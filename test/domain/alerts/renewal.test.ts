@@ -25,11 +25,16 @@ describe('with only Suhoor on', () => {
   });
 
   test('both end-of-queue notices come during Ramadan', () => {
-    expect(listEventIds(createPlan('2027-02-10T00:00Z', ONLY_SUHOOR), 'renew')).toEqual(['renew.early', 'renew']);
+    expect(listEventIds(createPlan('2027-02-10T00:00Z', ONLY_SUHOOR), 'renew')).toEqual([
+      'renew.early',
+      'renew',
+    ]);
   });
 
   test('no notice follows the last Suhoor until the next Ramadan', () => {
-    const notice = createPlan('2027-03-05T00:00Z', ONLY_SUHOOR).find(({ id }) => id.startsWith('renew'));
+    const notice = createPlan('2027-03-05T00:00Z', ONLY_SUHOOR).find(({ id }) =>
+      id.startsWith('renew'),
+    );
     expect(new Date(notice.fireAt).getUTCFullYear()).toBe(2028);
   });
 });

@@ -28,7 +28,9 @@ test.each([
   [{}, []],
   [{ wakeMe: true }, [3, 6, 9]],
 ])('Fajr with %j repeats after %j minutes', (fajr, expected) => {
-  expect(listRepeatDelays(createPlan(RAMADAN, { prayerAlerts: { fajr } }), FAJR_ID)).toEqual(expected);
+  expect(listRepeatDelays(createPlan(RAMADAN, { prayerAlerts: { fajr } }), FAJR_ID)).toEqual(
+    expected,
+  );
 });
 
 test('no Fajr repeat falls after sunrise', () => {

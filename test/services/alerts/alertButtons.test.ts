@@ -8,12 +8,16 @@ const SUHOOR_ID = 'suhoor.fajr.2027-02-10';
 let core;
 
 function countRepeats(sourceId) {
-  return core.alerts.pending().filter(({ id, kind }) => kind === 'repeat' && id.endsWith(sourceId)).length;
+  return core.alerts.pending().filter(({ id, kind }) => kind === 'repeat' && id.endsWith(sourceId))
+    .length;
 }
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  core = await createSyncedCore({ now: '2027-02-10T00:00Z', ramadanAlarm: { suhoorEnabled: true } });
+  core = await createSyncedCore({
+    now: '2027-02-10T00:00Z',
+    ramadanAlarm: { suhoorEnabled: true },
+  });
   core.clock.advanceTo(core.alerts.queue.get(SUHOOR_ID).fireAt + MINUTE);
   core.alerts.fireDue(core.clock.now(), false);
   core = restartCore(core);

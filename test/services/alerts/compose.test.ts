@@ -56,17 +56,24 @@ test('Suhoor uses the alarm channel', async () => {
 
 test('Suhoor without Wake me follows the ringer', async () => {
   const ramadanAlarm = { suhoorEnabled: true, suhoorWakeMe: false };
-  const alert = await getScheduledAlert('suhoor.fajr.2027-02-10', { ...RAMADAN_OPTIONS, ramadanAlarm });
+  const alert = await getScheduledAlert('suhoor.fajr.2027-02-10', {
+    ...RAMADAN_OPTIONS,
+    ramadanAlarm,
+  });
   expect(alert).toMatchObject({ channelId: `notification.${SUHOOR_CHIME}.v1`, isWakeAlarm: false });
 });
 
 test('Fajr with Wake me plays its athan on an alarm channel', async () => {
-  const alert = await getScheduledAlert('prayer.fajr.2027-01-08', { prayerAlerts: { fajr: { wakeMe: true } } });
+  const alert = await getScheduledAlert('prayer.fajr.2027-01-08', {
+    prayerAlerts: { fajr: { wakeMe: true } },
+  });
   expect(alert).toMatchObject({ channelId: `alarm.${VOICES[0].fajrFile}.v1`, isWakeAlarm: true });
 });
 
 test('a short athan has its own channel', async () => {
-  const { channelId } = await getScheduledAlert(DHUHR.id, { prayerAlerts: { dhuhr: { athanLength: 'short' } } });
+  const { channelId } = await getScheduledAlert(DHUHR.id, {
+    prayerAlerts: { dhuhr: { athanLength: 'short' } },
+  });
   expect(channelId).toBe(`notification.${VOICES[0].file}_short.v1`);
 });
 

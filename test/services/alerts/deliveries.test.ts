@@ -32,16 +32,25 @@ beforeEach(async () => {
 describe('after an athan in the background', () => {
   beforeEach(() => fireDhuhr(false));
 
-  test.each([0, 20])('a tap %d minutes late plays it, subject to silent mode', async (delayMinutes) => {
-    await tapDhuhr(delayMinutes);
-    expect(core.playback.getCurrent()).toMatchObject({ sound: { file: VOICES[0].file }, occasion: 'alert' });
-  });
+  test.each([0, 20])(
+    'a tap %d minutes late plays it, subject to silent mode',
+    async (delayMinutes) => {
+      await tapDhuhr(delayMinutes);
+      expect(core.playback.getCurrent()).toMatchObject({
+        sound: { file: VOICES[0].file },
+        occasion: 'alert',
+      });
+    },
+  );
 
-  test.each([21, 180])('a tap %d minutes late opens the screen without sound', async (delayMinutes) => {
-    await tapDhuhr(delayMinutes);
-    expect(navigate).toHaveBeenCalledTimes(1);
-    expect(core.player.play).not.toHaveBeenCalled();
-  });
+  test.each([21, 180])(
+    'a tap %d minutes late opens the screen without sound',
+    async (delayMinutes) => {
+      await tapDhuhr(delayMinutes);
+      expect(navigate).toHaveBeenCalledTimes(1);
+      expect(core.player.play).not.toHaveBeenCalled();
+    },
+  );
 
   test('a tap dismisses the notification, which stops its sound', async () => {
     await tapDhuhr();

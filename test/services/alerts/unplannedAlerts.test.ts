@@ -60,7 +60,9 @@ describe('the background sync', () => {
   }
 
   test('sends one quiet notice after the UTC offset changes', async () => {
-    expect(await listNoticesAfterZones(['Asia/Riyadh', 'Asia/Riyadh'])).toMatchObject([{ sound: { type: 'none' } }]);
+    expect(await listNoticesAfterZones(['Asia/Riyadh', 'Asia/Riyadh'])).toMatchObject([
+      { sound: { type: 'none' } },
+    ]);
   });
 
   test('sends none in a zone with the Place’s offset', async () => {
@@ -68,6 +70,8 @@ describe('the background sync', () => {
   });
 
   test('sends another on a second trip', async () => {
-    expect(await listNoticesAfterZones(['Asia/Riyadh', 'Europe/London', 'Asia/Riyadh'])).toHaveLength(2);
+    expect(
+      await listNoticesAfterZones(['Asia/Riyadh', 'Europe/London', 'Asia/Riyadh']),
+    ).toHaveLength(2);
   });
 });

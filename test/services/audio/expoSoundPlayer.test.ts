@@ -64,18 +64,21 @@ test.each([
   ['android', 'alert', false, true],
   ['ios', 'requested', true, true],
   ['android', 'preview', true, false],
-])('on %s occasion "%s" plays in silent mode: %s, and in the background: %s', async (os, occasion, playsInSilentMode, shouldPlayInBackground) => {
-  setPlatform(os);
-  await startPlayback({ occasion });
-  expect(setAudioModeAsync).toHaveBeenCalledWith({
-    playsInSilentMode,
-    shouldPlayInBackground,
-    interruptionMode: 'doNotMix',
-    allowsRecording: false,
-    allowsBackgroundRecording: false,
-    shouldRouteThroughEarpiece: false,
-  });
-});
+])(
+  'on %s occasion "%s" plays in silent mode: %s, and in the background: %s',
+  async (os, occasion, playsInSilentMode, shouldPlayInBackground) => {
+    setPlatform(os);
+    await startPlayback({ occasion });
+    expect(setAudioModeAsync).toHaveBeenCalledWith({
+      playsInSilentMode,
+      shouldPlayInBackground,
+      interruptionMode: 'doNotMix',
+      allowsRecording: false,
+      allowsBackgroundRecording: false,
+      shouldRouteThroughEarpiece: false,
+    });
+  },
+);
 
 test.each([
   [24.9, 0],
@@ -141,21 +144,23 @@ test.each([
 );
 
 describe('the fallback tone plays', () => {
+  const listSources = () => createAudioPlayer.mock.calls.map(([source]) => source);
+
   test('after a load error', async () => {
     const { emitStatus } = await startPlayback();
     emitStatus({ error: 'Decoder failed' });
-    expect(createAudioPlayer.mock.calls).toEqual([['voice asset'], ['fallback asset']]);
+    expect(listSources()).toEqual(['voice asset', 'fallback asset']);
   });
 
   test('after the load timeout', async () => {
     const { player } = await startPlayback();
     player.isLoaded = false;
     await jest.advanceTimersByTimeAsync(5 * SECOND);
-    expect(createAudioPlayer).toHaveBeenLastCalledWith('fallback asset');
+    expect(listSources()).toEqual(['voice asset', 'fallback asset']);
   });
 
   test('for a file that is not bundled', async () => {
     await startPlayback({ sound: { file: 'athan_removed' } });
-    expect(createAudioPlayer.mock.calls).toEqual([['fallback asset']]);
+    expect(listSources()).toEqual(['fallback asset']);
   });
 });

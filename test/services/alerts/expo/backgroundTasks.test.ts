@@ -35,5 +35,7 @@ test('a failed registration is logged with its cause', async () => {
   BackgroundTask.registerTaskAsync.mockRejectedValue(new Error('Restricted'));
   registerBackgroundTasks(core);
   await jest.advanceTimersByTimeAsync(0);
-  expect(core.store.get('errorLog')).toMatchObject([{ operation: 'backgroundTask.register', message: 'Restricted' }]);
+  expect(core.store.get('errorLog')).toMatchObject([
+    { operation: 'backgroundTask.register', message: 'Restricted' },
+  ]);
 });

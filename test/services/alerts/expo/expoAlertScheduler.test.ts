@@ -8,7 +8,12 @@ jest.mock('expo-notifications');
 
 const { id, kind, fireAt, title, body, channelId } = ATHAN_ALERT;
 const ANDROID_OPTIONS = { isAlarmClock: true, isWakeAlarm: false, timeoutMs: 600_000 };
-const SHARED_CONTENT = { title, body, data: { ...ATHAN_PAYLOAD, ...ANDROID_OPTIONS }, categoryIdentifier: 'athan' };
+const SHARED_CONTENT = {
+  title,
+  body,
+  data: { ...ATHAN_PAYLOAD, ...ANDROID_OPTIONS },
+  categoryIdentifier: 'athan',
+};
 
 async function captureRequest(overrides = {}) {
   await expoAlertScheduler.schedule({ ...ATHAN_ALERT, ...overrides });

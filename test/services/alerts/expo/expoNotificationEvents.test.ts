@@ -72,7 +72,10 @@ describe('with a subscriber', () => {
   });
 
   test.each(['stop', 'awake'])('the %s button is not reported as a tap', (actionIdentifier) => {
-    Notifications.addNotificationResponseReceivedListener.mock.lastCall[0]({ ...tapResponse, actionIdentifier });
+    Notifications.addNotificationResponseReceivedListener.mock.lastCall[0]({
+      ...tapResponse,
+      actionIdentifier,
+    });
     expect(listener.mock.calls).toEqual([[{ type: actionIdentifier, alert: ATHAN_PAYLOAD }]]);
   });
 });

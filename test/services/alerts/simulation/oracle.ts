@@ -4,10 +4,14 @@ import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time/instant';
 
 const PRAYER_NAMES = { fajr: 'Fajr', dhuhr: 'Dhuhr', asr: 'Asr', maghrib: 'Maghrib', isha: 'Isha' };
 const ATHAN_SOUND = 'Athan sound';
-const LABEL_PATTERN = /It is time for \w+|Time for Iftar|Wake up for Fajr|Suhoor has ended|Suhoor ends in \d+/g;
+const LABEL_PATTERN =
+  /It is time for \w+|Time for Iftar|Wake up for Fajr|Suhoor has ended|Suhoor ends in \d+/g;
 const MUTE_HOURS = { oneHour: 1, threeHours: 3 };
 const CATCH_UP_DELAY = 3 * SECOND;
-const hijriMonthFormat = new Intl.DateTimeFormat('en-u-ca-islamic-umalqura', { month: 'numeric', timeZone: 'UTC' });
+const hijriMonthFormat = new Intl.DateTimeFormat('en-u-ca-islamic-umalqura', {
+  month: 'numeric',
+  timeZone: 'UTC',
+});
 
 function getSuhoorLabel(minutes) {
   return minutes === 0 ? 'Suhoor has ended' : `Suhoor ends in ${minutes}`;
@@ -29,13 +33,20 @@ function listEventsOfDay(records, timetable, utcMidnight) {
   for (const [prayer, name] of Object.entries(PRAYER_NAMES)) {
     const { mode, wakeMe } = prayerAlerts[prayer];
     if (mode === 'silent') continue;
-    const event = { at: day[prayer].at, key: prayer + date, label: `It is time for ${name}`, hasAthan: mode === 'athan' };
+    const event = {
+      at: day[prayer].at,
+      key: prayer + date,
+      label: `It is time for ${name}`,
+      hasAthan: mode === 'athan',
+    };
     events.push(event);
-    if (prayer === 'fajr' && wakeMe) events.push(...listRepeats(event, day.sunrise.at, () => 'Wake up for Fajr'));
+    if (prayer === 'fajr' && wakeMe)
+      events.push(...listRepeats(event, day.sunrise.at, () => 'Wake up for Fajr'));
   }
 
   if (hijriMonthFormat.format(utcMidnight + settings.hijriOffset * DAY) !== '9') return events;
-  if (ramadanAlarm.iftarEnabled) events.push({ at: day.maghrib.at, key: `iftar${date}`, label: 'Time for Iftar' });
+  if (ramadanAlarm.iftarEnabled)
+    events.push({ at: day.maghrib.at, key: `iftar${date}`, label: 'Time for Iftar' });
   if (ramadanAlarm.suhoorEnabled) {
     const minutes = ramadanAlarm.suhoorMinutesBefore;
     const suhoor = { at: day.fajr.at - minutes * MINUTE, label: getSuhoorLabel(minutes) };
@@ -64,7 +75,8 @@ export class Oracle {
   /** Returns what must fire up to `endTime` if `oldRecords` change to `records` at `now`. */
   listExpectedEvents(oldRecords, records, now, endTime) {
     this.announcements = this.announcements.filter(({ fireAt }) => fireAt <= now).slice(-50);
-    const findAnnouncement = ({ key }) => key && this.announcements.findLast((entry) => entry.key === key);
+    const findAnnouncement = ({ key }) =>
+      key && this.announcements.findLast((entry) => entry.key === key);
     const isSuppressed = (event) => event.at - findAnnouncement(event)?.at < 30 * MINUTE;
     const awaitedKeys = listEvents(oldRecords, now, now)
       .filter((event) => event.key && event.at > now && !isSuppressed(event))
@@ -75,12 +87,19 @@ export class Oracle {
       if (isSuppressed(event)) return false;
       return event.at > now || awaitedKeys.includes(event.key) || Boolean(findAnnouncement(event));
     };
-    const events = listEvents(records, now, endTime).filter(({ at }) => now - at <= 20 * MINUTE && at <= endTime);
-    const dueEvents = events.filter(isDue).map((event) => ({ ...event, fireAt: event.at > now ? event.at : now + CATCH_UP_DELAY }));
+    const events = listEvents(records, now, endTime).filter(
+      ({ at }) => now - at <= 20 * MINUTE && at <= endTime,
+    );
+    const dueEvents = events
+      .filter(isDue)
+      .map((event) => ({ ...event, fireAt: event.at > now ? event.at : now + CATCH_UP_DELAY }));
 
     const { mute } = records;
-    const isMuted = ({ fireAt }) => mute && fireAt >= mute.from && fireAt < mute.from + MUTE_HOURS[mute.span] * HOUR;
-    const athansByTime = new Map(dueEvents.filter((event) => event.hasAthan).map((event) => [event.at, event]));
+    const isMuted = ({ fireAt }) =>
+      mute && fireAt >= mute.from && fireAt < mute.from + MUTE_HOURS[mute.span] * HOUR;
+    const athansByTime = new Map(
+      dueEvents.filter((event) => event.hasAthan).map((event) => [event.at, event]),
+    );
     const athans = [...athansByTime.values()];
 
     this.catchUpCount += dueEvents.filter(({ at }) => at <= now).length;
@@ -89,7 +108,9 @@ export class Oracle {
     this.announcements.push(...dueEvents.filter(({ key }) => key));
     return [
       ...dueEvents,
-      ...athans.filter((event) => !isMuted(event)).map(({ fireAt }) => ({ fireAt, label: ATHAN_SOUND })),
+      ...athans
+        .filter((event) => !isMuted(event))
+        .map(({ fireAt }) => ({ fireAt, label: ATHAN_SOUND })),
     ];
   }
 }
@@ -104,6 +125,7 @@ export function listActualEvents(deliveredAlerts) {
 }
 
 export function isRepeat({ label }, { ramadanAlarm }) {
-  const isSuhoorRepeat = label.startsWith('Suhoor') && label !== getSuhoorLabel(ramadanAlarm.suhoorMinutesBefore);
+  const isSuhoorRepeat =
+    label.startsWith('Suhoor') && label !== getSuhoorLabel(ramadanAlarm.suhoorMinutesBefore);
   return isSuhoorRepeat || label === 'Wake up for Fajr';
 }

@@ -13,7 +13,10 @@ export const IOS_CAPACITY = 64;
 function applyStep(records, step, now) {
   return buildAlertRecords({
     ...(step.records ?? records),
-    place: { ...(step.place ?? records.place), adjustments: step.adjustments ?? records.place.adjustments },
+    place: {
+      ...(step.place ?? records.place),
+      adjustments: step.adjustments ?? records.place.adjustments,
+    },
     mute: step.muteSpan ? { from: now, span: step.muteSpan } : records.mute,
   });
 }
@@ -22,7 +25,10 @@ function applyStep(records, step, now) {
 function getNextOpeningTime(records, step, now) {
   const openingTime = now + step.closedMinutes * MINUTE;
   if (step.minutesFromPrayer === null) return openingTime;
-  const { next } = intervalAt(createTimetable(records.place, records.settings), openingTime + 10 * MINUTE);
+  const { next } = intervalAt(
+    createTimetable(records.place, records.settings),
+    openingTime + 10 * MINUTE,
+  );
   return next.at + step.minutesFromPrayer * MINUTE + 30 * SECOND;
 }
 
@@ -37,7 +43,10 @@ async function runSync({ sync }) {
  */
 export async function simulateYear({ place: homePlace, seed, capacity, dayCount = 365 }) {
   const scheduler = new FaultyScheduler(capacity);
-  const services = { ...createFakeServices({ now: '2027-01-01T00:00:30Z', place: homePlace }), scheduler };
+  const services = {
+    ...createFakeServices({ now: '2027-01-01T00:00:30Z', place: homePlace }),
+    scheduler,
+  };
   const { clock } = services;
   const endTime = clock.now() + dayCount * DAY;
   const steps = generateSteps(homePlace, seed);
@@ -60,7 +69,10 @@ export async function simulateYear({ place: homePlace, seed, capacity, dayCount 
     const oldRecords = records;
     records = applyStep(records, step, now);
     const { place, ...otherRecords } = records;
-    await Promise.all([markAwake(core.store, now), core.store.set({ ...otherRecords, places: [place] })]);
+    await Promise.all([
+      markAwake(core.store, now),
+      core.store.set({ ...otherRecords, places: [place] }),
+    ]);
     await runSync(core);
     scheduler.completeLateCall();
     await jest.runAllTimersAsync();
@@ -71,11 +83,16 @@ export async function simulateYear({ place: homePlace, seed, capacity, dayCount 
     const formatCheckedEvents = (events) =>
       events
         .filter(({ fireAt }) => !isFaulty && (!wasFaulty || fireAt > now + HOUR))
-        .filter((event) => capacity > IOS_CAPACITY || event.fireAt < now + DAY || !isRepeat(event, records))
+        .filter(
+          (event) =>
+            capacity > IOS_CAPACITY || event.fireAt < now + DAY || !isRepeat(event, records),
+        )
         .map(({ fireAt, label }) => `${new Date(fireAt).toISOString()} ${label}`)
         .sort();
     actual.push(...formatCheckedEvents(listActualEvents(scheduler.deliverDueAlerts(clock.now()))));
-    expected.push(...formatCheckedEvents(oracle.listExpectedEvents(oldRecords, records, now, clock.now())));
+    expected.push(
+      ...formatCheckedEvents(oracle.listExpectedEvents(oldRecords, records, now, clock.now())),
+    );
     wasFaulty = isFaulty;
   }
   return { actual, expected, scheduler, oracle };

@@ -42,7 +42,10 @@ function createRareArbitrary(period, arbitrary) {
 export function generateSteps(homePlace, seed) {
   const anyStep = fc.record({
     records: createRareArbitrary(3, anyRecords),
-    adjustments: createRareArbitrary(2, fc.record(byPrayer(() => fc.integer({ min: -30, max: 30 })))),
+    adjustments: createRareArbitrary(
+      2,
+      fc.record(byPrayer(() => fc.integer({ min: -30, max: 30 }))),
+    ),
     muteSpan: createRareArbitrary(4, fc.constantFrom('oneHour', 'threeHours')),
     place: createRareArbitrary(
       6,

@@ -43,7 +43,12 @@ describe.each([
 
   test('includes late calls, mutes, and prayers that move across the current time', () => {
     const { catchUpCount, suppressedCount, mutedCount } = result.oracle;
-    expect([result.scheduler.lateCallCount, mutedCount, catchUpCount, suppressedCount]).not.toContain(0);
+    expect([
+      result.scheduler.lateCallCount,
+      mutedCount,
+      catchUpCount,
+      suppressedCount,
+    ]).not.toContain(0);
   });
 });
 
@@ -51,11 +56,18 @@ const mutatePlan =
   (mutate) =>
   (...args) =>
     mutate(planRealAlarms(...args), args[1]);
-const omitKind = (kind) => mutatePlan((alarms) => alarms.filter(({ events }) => events[0].kind !== kind));
+const omitKind = (kind) =>
+  mutatePlan((alarms) => alarms.filter(({ events }) => events[0].kind !== kind));
 
 test.each([
-  ['plans only three days', mutatePlan((alarms, now) => alarms.filter(({ fireAt }) => fireAt < now + 3 * DAY))],
-  ['is one minute late', mutatePlan((alarms) => alarms.map((alarm) => ({ ...alarm, fireAt: alarm.fireAt + MINUTE })))],
+  [
+    'plans only three days',
+    mutatePlan((alarms, now) => alarms.filter(({ fireAt }) => fireAt < now + 3 * DAY)),
+  ],
+  [
+    'is one minute late',
+    mutatePlan((alarms) => alarms.map((alarm) => ({ ...alarm, fireAt: alarm.fireAt + MINUTE }))),
+  ],
   ['duplicates an alarm', mutatePlan((alarms) => [{ ...alarms[0], id: 'duplicate' }, ...alarms])],
   ['omits Suhoor', omitKind('suhoor')],
   ['omits repeats', omitKind('repeat')],
@@ -63,6 +75,11 @@ test.each([
   ['ignores its history', (records, now, slotCount) => planRealAlarms(records, now, slotCount)],
 ])('the simulation detects a planner that %s', async (_, faultyPlanner) => {
   planAlarms.mockImplementation(faultyPlanner);
-  const { actual, expected } = await simulateYear({ place: LONDON, seed: 1, capacity: IOS_CAPACITY, dayCount: 70 });
+  const { actual, expected } = await simulateYear({
+    place: LONDON,
+    seed: 1,
+    capacity: IOS_CAPACITY,
+    dayCount: 70,
+  });
   expect(actual).not.toEqual(expected);
 });
