@@ -1,92 +1,26 @@
-// Usage: npm run accuracy -- INPUT_DIRECTORY
-import cities from '@/assets/data/cities.json';
-import { describePosition } from '@/domain/places/naming';
-import { createTimetable } from '@/domain/prayer/timetable';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { MINUTE } from '@/domain/time/instant';
-import { calculateBareAdhanDay } from '../bareAdhan';
+import { parseArgs } from 'node:util';
 import { command } from '../command';
-import { formatTable } from '../table';
-import { type PublishedTimetable, readPublishedTimetables } from './publishedTimetable';
-import {
-  averageScores,
-  measureErrors,
-  type Score,
-  scoreErrors,
-  type TimeCalculator,
-} from './score';
+import { readPublishedTimetables } from './publishedTimetable';
+import { createAccuracyReport } from './report';
 
-type CalculatorFactory = (published: PublishedTimetable) => TimeCalculator;
+const USAGE = 'Usage: npm run accuracy -- INPUT_DIRECTORY';
+const HELP = `${USAGE}
 
-/** These publish for one community, so they are listed but excluded from the national mean. */
-const COMMUNITY_AUTHORITIES = ['London Unified', 'Diyanet Europe', 'Islamiska Forbundet'];
+Scores the default settings, and bare adhan with MWL, against each .json timetable in
+INPUT_DIRECTORY. docs/prayer-times.md gives the file format.
 
-/** Uses only the position and time zone, as a fresh install does. */
-function createAppCalculator(published: PublishedTimetable): TimeCalculator {
-  const place = describePosition(cities, published, published.timezone);
-  const timetable = createTimetable(place, DEFAULT_SETTINGS);
-  return (date, prayer) => timetable.day(date)[prayer].at;
-}
+  Within 2 min    share of the published times that are matched within 2 minutes
+  Maghrib early   share of days on which Maghrib is before the published one
+  Fajr late       share of days on which Fajr is over 2 minutes after the published one
+  -               the timetable does not publish that prayer`;
 
-function createBaselineCalculator(published: PublishedTimetable): TimeCalculator {
-  return (date, prayer) => calculateBareAdhanDay(published, date)[prayer].getTime();
-}
-
-function listAuthorities(timetables: PublishedTimetable[]): string[] {
-  return [...new Set(timetables.map(({ authority }) => authority))];
-}
-
-/** Gives each authority equal weight, however many days it contributes. */
-function scoreTimetables(
-  timetables: PublishedTimetable[],
-  createCalculator: CalculatorFactory,
-): Score {
-  const scores = listAuthorities(timetables).map((authority) => {
-    const errors = timetables
-      .filter((published) => published.authority === authority)
-      .flatMap((published) => measureErrors(published, createCalculator(published)));
-    return scoreErrors(errors);
+void command(async () => {
+  const { values, positionals } = parseArgs({
+    options: { help: { type: 'boolean', short: 'h' } },
+    allowPositionals: true,
   });
-  return averageScores(scores);
-}
-
-function formatRow(label: string, timetables: PublishedTimetable[]): string[] {
-  const ratios = [createAppCalculator, createBaselineCalculator]
-    .map((createCalculator) => scoreTimetables(timetables, createCalculator))
-    .flatMap((score) => [score.withinTolerance, score.earlyMaghrib]);
-  const maxErrorMs = timetables
-    .flatMap((published) => measureErrors(published, createAppCalculator(published)))
-    .reduce((max, { errorMs }) => Math.max(max, Math.abs(errorMs)), 0);
-  return [
-    label,
-    `${maxErrorMs / MINUTE} min`,
-    ...ratios.map((ratio) => `${(ratio * 100).toFixed(2)}%`),
-  ];
-}
-
-void command(() => {
-  const inputDirectory = process.argv[2];
-  if (!inputDirectory) throw new Error('Usage: npm run accuracy -- INPUT_DIRECTORY');
-  const timetables = readPublishedTimetables(inputDirectory);
-  const national = timetables.filter(({ authority }) => !COMMUNITY_AUTHORITIES.includes(authority));
-
-  const rows = timetables.map((published) =>
-    formatRow(`${published.city}, ${published.authority}, ${published.days.length} days`, [
-      published,
-    ]),
-  );
-  if (national.length > 0) {
-    rows.push(
-      formatRow(`Mean of ${listAuthorities(national).length} national publishers`, national),
-    );
-  }
-  const header = [
-    'Timetable',
-    'Max error',
-    'Within 2 min',
-    'Maghrib early',
-    'MWL within 2 min',
-    'MWL Maghrib early',
-  ];
-  console.log(formatTable([header, ...rows]));
+  if (values.help) return console.log(HELP);
+  const [inputDirectory] = positionals;
+  if (!inputDirectory || positionals.length > 1) throw new Error(USAGE);
+  console.log(await createAccuracyReport(readPublishedTimetables(inputDirectory)));
 });

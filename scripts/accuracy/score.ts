@@ -10,10 +10,12 @@ const TOLERANCE_MS = 2 * MINUTE;
 
 export type TimeCalculator = (date: CivilDate, prayer: Prayer) => Instant;
 
-/** Both values are ratios from 0 to 1. */
+/** Ratios run from 0 to 1. A value is null where no published time bears on it. */
 export interface Score {
-  withinTolerance: number;
-  earlyMaghrib: number;
+  withinTolerance: number | null;
+  earlyMaghrib: number | null;
+  lateFajr: number | null;
+  maxErrorMs: number | null;
 }
 
 export interface TimeError {
@@ -38,22 +40,32 @@ export function measureErrors(
   );
 }
 
-function calculateMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+function calculateMean(values: readonly number[]): number | null {
+  return values.length > 0 ? values.reduce((sum, value) => sum + value) / values.length : null;
+}
+
+function findMax(values: readonly number[]): number | null {
+  return values.length > 0 ? values.reduce((max, value) => Math.max(max, value)) : null;
 }
 
 export function scoreErrors(errors: readonly TimeError[]): Score {
-  const maghribErrors = errors.filter(({ prayer }) => prayer === 'maghrib');
+  const listErrorsMs = (prayer: Prayer): number[] =>
+    errors.filter((error) => error.prayer === prayer).map(({ errorMs }) => errorMs);
+  const absoluteErrorsMs = errors.map(({ errorMs }) => Math.abs(errorMs));
   return {
-    withinTolerance:
-      errors.filter(({ errorMs }) => Math.abs(errorMs) <= TOLERANCE_MS).length / errors.length,
-    earlyMaghrib: maghribErrors.filter(({ errorMs }) => errorMs < 0).length / maghribErrors.length,
+    withinTolerance: calculateMean(absoluteErrorsMs.map((ms) => Number(ms <= TOLERANCE_MS))),
+    earlyMaghrib: calculateMean(listErrorsMs('maghrib').map((ms) => Number(ms < 0))),
+    lateFajr: calculateMean(listErrorsMs('fajr').map((ms) => Number(ms > TOLERANCE_MS))),
+    maxErrorMs: findMax(absoluteErrorsMs),
   };
 }
 
 export function averageScores(scores: readonly Score[]): Score {
+  const listValues = (key: keyof Score): number[] => scores.flatMap((score) => score[key] ?? []);
   return {
-    withinTolerance: calculateMean(scores.map((score) => score.withinTolerance)),
-    earlyMaghrib: calculateMean(scores.map((score) => score.earlyMaghrib)),
+    withinTolerance: calculateMean(listValues('withinTolerance')),
+    earlyMaghrib: calculateMean(listValues('earlyMaghrib')),
+    lateFajr: calculateMean(listValues('lateFajr')),
+    maxErrorMs: findMax(listValues('maxErrorMs')),
   };
 }
