@@ -117,7 +117,7 @@ const PUBLISHED = {
     margins: [0, -3, 5, 0, 3, 0],
   },
   France: { ...createAngles(18, 17), margins: [0, 0, 5, 0, 3, 0] },
-  France12: { ...createAngles(12, 12), margins: [-4, 0, 5, 0, 3, 5] },
+  France12: { ...createAngles(12, 12), margins: [-4, 0, 5, 0, 3, 5], summerRule: 'french' },
   ParisMosque: { fajr: { seasonalAngle: 18 }, isha: { minutes: 90 }, margins: [0, 0, 5, 0, 3, 0] },
   Belgium: { ...createAngles(18, 18), margins: [0, -2, 0, 0, 2, 0], summerRule: 'belgian' },
   Netherlands: { ...createAngles(18, 17), margins: [0, -2, 0, 0, 2, 0], summerRule: 'dutch' },

@@ -1,7 +1,7 @@
 import { CalculationParameters, Madhab } from 'adhan';
 import { RADIANS } from '../places/geometry';
 import type { Position } from '../places/place';
-import type { Instant } from '../time/instant';
+import { DAY, type Instant } from '../time/instant';
 import type { AsrSchool, HighLatRule } from './conventions';
 import { calculateAdhanDay, getEphemeris, HORIZON } from './ephemeris';
 import { getTwilightAngle, type Method } from './method';
@@ -50,7 +50,10 @@ export interface SunDay extends SunTimes {
 export const POLAR_FALLBACK_LATITUDE = 64;
 
 /** The sun grazes an altitude unless it sinks this many degrees below it. */
-const GRAZING_DEGREES = 3;
+const GRAZING_DEGREES = 4;
+
+/** The test for grazing needs only a rough declination, so days share one sample. */
+const GRAZING_SAMPLE_INTERVAL = 4 * DAY;
 
 /** A sun that rises no higher than this grazes the altitude of Asr. */
 const GRAZING_NOON_ALTITUDE = 12;
@@ -77,7 +80,8 @@ function getAltitudes(method: Method, elevation: number): Altitudes {
 /** adhan corrects each time with a single Newton step, which diverges at a grazed altitude. */
 function isGrazingDay(midnight: Instant, lat: number, altitudes: Altitudes): boolean {
   if (Math.abs(lat) < MIN_GRAZING_LATITUDE) return false;
-  const { declination } = getEphemeris(midnight);
+  const sampleDay = Math.round(midnight / GRAZING_SAMPLE_INTERVAL) * GRAZING_SAMPLE_INTERVAL;
+  const { declination } = getEphemeris(sampleDay);
   const deepest = Math.min(...Object.values(altitudes));
   return (
     getLowestAltitude(lat, declination) > deepest - GRAZING_DEGREES ||

@@ -1,6 +1,4 @@
-import { CalculationParameters } from 'adhan';
 import { type Instant, MINUTE } from '../time/instant';
-import { calculateAdhanDay } from './ephemeris';
 import { interpolate } from './interpolate';
 import type { CalculatedTime } from './methodDay';
 import {
@@ -10,14 +8,11 @@ import {
   offsetIntoNight,
   type TwilightPrayer,
 } from './night';
+import { getSeasonalTwilight } from './seasonalTwilight';
 import { SUMMER_RULES } from './summer/rules';
 
 /** From this latitude the Moonsighting Committee allows twilight a seventh of the night. */
 const MOONSIGHTING_SEVENTH_LATITUDE = 55;
-const MOONSIGHTING_EQUATOR_TWILIGHT = 75 * MINUTE;
-
-/** The sun never reaches this angle, so adhan returns its seasonal curve alone. */
-const UNREACHABLE_ANGLE = 90;
 
 function applyLimit(
   prayer: TwilightPrayer,
@@ -42,16 +37,8 @@ function calculateAngleTwilight(prayer: TwilightPrayer, day: DayContext): Calcul
 
 function calculateMoonsightingTwilight(prayer: TwilightPrayer, day: DayContext): CalculatedTime {
   const { sun } = day;
-  const { lat, lng } = sun.position;
-  // The curve is linear in latitude, and at half the latitude adhan's sun never grazes the horizon.
-  const halfway = calculateAdhanDay(
-    sun.midnight,
-    { lat: lat / 2, lng },
-    new CalculationParameters('MoonsightingCommittee', UNREACHABLE_ANGLE, UNREACHABLE_ANGLE),
-  );
-  const horizonTime = prayer === 'fajr' ? halfway.sunrise : halfway.sunset;
-  const halfwayDuration = Math.abs(halfway[prayer].getTime() - horizonTime.getTime());
-  const curve = offsetIntoNight(prayer, sun, 2 * halfwayDuration - MOONSIGHTING_EQUATOR_TWILIGHT);
+  const { lat } = sun.position;
+  const curve = offsetIntoNight(prayer, sun, getSeasonalTwilight(prayer, sun.midnight, lat));
   const time = applyLimit(prayer, sun[prayer], { at: curve, basis: 'method' });
   if (lat < MOONSIGHTING_SEVENTH_LATITUDE) return time;
   const seventh = offsetIntoNight(prayer, sun, getNightLength(day) / 7);

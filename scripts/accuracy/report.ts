@@ -9,7 +9,15 @@ import { averageScores, measureErrors, type Score, scoreErrors, type TimeError }
 
 const MIN_PUBLISHER_RATIO = 0.95;
 
-const SCORE_COLUMNS = ['Max error', 'Within 2 min', 'Maghrib early', 'Fajr late', 'MWL within 2 min', 'MWL Maghrib early', 'MWL Fajr late'];
+const SCORE_COLUMNS = [
+  'Max error',
+  'Within 2 min',
+  'Maghrib early',
+  'Fajr late',
+  'MWL within 2 min',
+  'MWL Maghrib early',
+  'MWL Fajr late',
+];
 
 interface Measurement {
   published: PublishedTimetable;
@@ -60,7 +68,9 @@ function formatRows(title: string, rows: readonly ReportRow[]): string {
 }
 
 /** Scores each timetable, each publisher, and the mean in which every publisher has equal weight. */
-export async function createAccuracyReport(timetables: readonly PublishedTimetable[]): Promise<string> {
+export async function createAccuracyReport(
+  timetables: readonly PublishedTimetable[],
+): Promise<string> {
   const measurements = await Promise.all(timetables.map(measureTimetable));
   const timetableRows = measurements.map((measurement) => {
     const { city, authority, days } = measurement.published;
@@ -68,7 +78,10 @@ export async function createAccuracyReport(timetables: readonly PublishedTimetab
   });
   const authorities = [...new Set(timetables.map(({ authority }) => authority))];
   const publisherRows = authorities.map((authority) =>
-    createRow(authority, measurements.filter(({ published }) => published.authority === authority)),
+    createRow(
+      authority,
+      measurements.filter(({ published }) => published.authority === authority),
+    ),
   );
   const meanRow = {
     label: `Mean of ${authorities.length} publishers`,

@@ -28,8 +28,11 @@ function listGrazingDates(year: number, lat: number, altitudes: readonly number[
   const dates: CivilDate[] = [];
   for (let midnight = Date.UTC(year); midnight < Date.UTC(year + 1); midnight += DAY) {
     const { declination } = getEphemeris(midnight);
-    const isGrazing = [getLowestAltitude(lat, declination), getHighestAltitude(lat, declination)].some(
-      (extreme) => altitudes.some((altitude) => Math.abs(extreme - altitude) < GRAZING_DEGREES),
+    const isGrazing = [
+      getLowestAltitude(lat, declination),
+      getHighestAltitude(lat, declination),
+    ].some((extreme) =>
+      altitudes.some((altitude) => Math.abs(extreme - altitude) < GRAZING_DEGREES),
     );
     if (isGrazing) dates.push(utcDateOf(midnight));
   }

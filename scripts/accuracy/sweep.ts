@@ -13,7 +13,11 @@ const YEARS = { min: 1970, max: 2150 };
 const SWEPT_SETTINGS: Record<string, Partial<CalculationSettings>> = {
   Defaults: {},
   MWL: { method: 'MWL' },
-  'MWL, MiddleOfNight, Hanafi': { method: 'MWL', highLatRule: 'MiddleOfNight', asrSchool: 'Hanafi' },
+  'MWL, MiddleOfNight, Hanafi': {
+    method: 'MWL',
+    highLatRule: 'MiddleOfNight',
+    asrSchool: 'Hanafi',
+  },
 };
 
 const HELP = `Usage: npm run accuracy:sweep -- [YEAR...]
@@ -29,7 +33,11 @@ function parseYear(text: string): number {
   throw new Error(`Invalid YEAR "${text}": expected ${YEARS.min} to ${YEARS.max}.`);
 }
 
-function sweepTowns(towns: readonly City[], settings: CalculationSettings, years: number[]): string {
+function sweepTowns(
+  towns: readonly City[],
+  settings: CalculationSettings,
+  years: number[],
+): string {
   const totals = { days: 0, spikes: 0, changeovers: 0 };
   for (const town of towns) {
     for (const year of years) {

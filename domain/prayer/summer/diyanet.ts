@@ -1,10 +1,10 @@
 import type { Position } from '../../places/place';
 import { DAY, type Instant, MINUTE } from '../../time/instant';
-import { HORIZON } from '../ephemeris';
+import { getEphemeris, HORIZON } from '../ephemeris';
 import { interpolate } from '../interpolate';
 import { getMargin, getTwilightAngle, limitHalfDay, type Method } from '../method';
 import { type DayContext, TWILIGHT_SIDES, type TwilightPrayer } from '../night';
-import { createFixedSunPath, EVENING, MORNING } from '../sunPath';
+import { createFixedSunPath, EVENING, getLowestAltitude, MORNING } from '../sunPath';
 import { findLastDay, findZeroDay, getSeason } from './season';
 
 /** The transition starts when the true time is this far from the estimate. */
@@ -40,7 +40,7 @@ export function getDiyanetLimit(prayer: TwilightPrayer, day: DayContext): Instan
       -getTwilightAngle(method[twilight]),
       TWILIGHT_SIDES[twilight],
     );
-  const isInGap = (date: Instant): boolean => findTrueTime('fajr', date) === null;
+  const isInGap = (date: Instant): boolean => getLowestAltitude(position.lat, getEphemeris(date).declination) >= -getTwilightAngle(method.fajr);
 
   // Isha takes a third of the time from Maghrib to Fajr on the last day before the gap.
   const anchorDay = isInGap(solstice) ? findLastDay(solstice, -DAY, isInGap) - DAY : solstice;

@@ -3,10 +3,13 @@ import { HOUR, type Instant, MINUTE } from '../../time/instant';
 import { HORIZON } from '../ephemeris';
 import { interpolate } from '../interpolate';
 import { getTwilightAngle } from '../method';
-import type { DayContext, TwilightPrayer } from '../night';
+import { type DayContext, getNightShareLimit, type TwilightPrayer } from '../night';
 import { POLAR_FALLBACK_LATITUDE } from '../sun';
 import { createFixedSunPath, EVENING, getMeanMidnight } from '../sunPath';
 import { findZeroDay, getSeason } from './season';
+
+/** South of Norway the nights are too long for the rule's clock times. */
+const MIN_LATITUDE = 57.9;
 
 const MIN_DAWN = 61 * MINUTE;
 const MIN_DUSK = 45 * MINUTE;
@@ -58,5 +61,6 @@ function getLatestIsha({ sun, method }: DayContext): Instant | null {
  * clock time moves linearly to 40 minutes after Maghrib at the solstice, and back.
  */
 export function getNorwegianLimit(prayer: TwilightPrayer, day: DayContext): Instant | null {
+  if (day.sun.position.lat < MIN_LATITUDE) return getNightShareLimit(prayer, day);
   return prayer === 'fajr' ? getEarliestFajr(day) : getLatestIsha(day);
 }

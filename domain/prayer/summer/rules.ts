@@ -50,6 +50,11 @@ function getBelgianLimit(prayer: TwilightPrayer, day: DayContext): Instant | nul
   return Math.max(estimate, origin + convertSummerClock(23, isBeforeJuly ? 26 : 33));
 }
 
+/** The French 12° timetables keep the true angle all summer. */
+function getFrenchLimit(prayer: TwilightPrayer, day: DayContext): Instant {
+  return offsetIntoNight(prayer, day.sun, getNightLength(day) / 2);
+}
+
 /** DUM RF: Isha is at most 121 minutes after sunset, kept between 0.25 and 0.3 of the night. */
 function getMoscowLimit(prayer: TwilightPrayer, day: DayContext): Instant {
   if (prayer === 'fajr') return getNightShareLimit(prayer, day);
@@ -67,6 +72,7 @@ export const SUMMER_RULES: Record<SummerRuleId, TwilightLimit> = {
   diyanet: getDiyanetLimit,
   dutch: getDutchLimit,
   belgian: getBelgianLimit,
+  french: getFrenchLimit,
   norwegian: getNorwegianLimit,
   moscow: getMoscowLimit,
   tatar: getTatarLimit,

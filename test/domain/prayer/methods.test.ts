@@ -1,36 +1,85 @@
-import cities from '@/assets/data/cities.json';
-import { describePosition } from '@/domain/places/naming';
+import { createCalculator } from '@/domain/prayer/calculator';
+import { METHOD_IDS } from '@/domain/prayer/methods';
 import { PRAYERS } from '@/domain/prayer/prayers';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { MINUTE } from '@/domain/time/instant';
+import { namePosition } from '@/services/location/gazetteer';
+import { PARIS } from '@/test/support/localities';
 import { formatLocalTime } from '@/test/support/time';
-import { buildTimetable } from '@/test/support/timetable';
 import { PUBLISHED_DAYS } from './publishedDays';
 
-function parseMinutes(time) {
-  const [hour, minute] = time.split(':').map(Number);
-  return hour * 60 + minute;
+function calculateDay(site, settings, date = '2027-01-07') {
+  return createCalculator(site, { ...DEFAULT_SETTINGS, ...settings }).calculateDay(date);
 }
 
-/** Returns calculated minus published minutes, keyed by prayer, for default settings at `position`. */
-function measureErrorMinutes(position, publishedDay) {
-  const [date, ...publishedTimes] = publishedDay.split(' ');
-  const place = describePosition(cities, position);
-  const day = buildTimetable(place).day(date);
-  const errorMinutes = {};
-  PRAYERS.forEach((prayer, index) => {
-    if (publishedTimes[index] === '-') return;
-    const actualTime = formatLocalTime(day[prayer].at, place.timezone);
-    errorMinutes[prayer] = parseMinutes(actualTime) - parseMinutes(publishedTimes[index]);
-  });
-  return errorMinutes;
+/** Minutes from each time of `baseDay` to the same time of `day`. */
+function listDifferences(day, baseDay) {
+  return PRAYERS.map((prayer) => (day[prayer].at - baseDay[prayer].at) / MINUTE);
 }
 
-describe.each(PUBLISHED_DAYS)('$city, published by $publisher', ({ position, days }) => {
-  test.each(days)('all times are within 2 minutes of %s', (day) => {
-    const errors = Object.values(measureErrorMinutes(position, day));
-    expect(Math.max(...errors.map(Math.abs))).toBeLessThanOrEqual(2);
+describe.each(PUBLISHED_DAYS)('$city, published by $publisher', ({ site, settings, days }) => {
+  test.each(days)('%s', (publishedDay) => {
+    const [date, ...cells] = publishedDay.split(' ');
+    const day = calculateDay(site, settings, date);
+    const actualCells = PRAYERS.map((prayer, index) => {
+      if (cells[index] === '-') return '-';
+      const suffix = cells[index].slice('HH:mm'.length);
+      return formatLocalTime(day[prayer].at - Number(suffix) * MINUTE, site.timezone) + suffix;
+    });
+    expect(actualCells).toEqual(cells);
+  });
+});
+
+test.each(PUBLISHED_DAYS.filter(({ isManualChoice }) => !isManualChoice))(
+  'a fresh install in $city follows $publisher',
+  async ({ site: { lat, lng, timezone }, settings }) => {
+    const locality = await namePosition({ lat, lng }, timezone);
+    const { methodId, asrSchool } = createCalculator(locality, DEFAULT_SETTINGS);
+    expect({ method: methodId, asrSchool }).toEqual(settings);
+  },
+);
+
+test('only the methods with no publisher lack published days', () => {
+  const testedIds = PUBLISHED_DAYS.map(({ settings }) => settings.method);
+  expect(METHOD_IDS.filter((id) => !testedIds.includes(id))).toEqual(['France', 'Custom']);
+});
+
+test("France is MWL with the French mosques' Dhuhr and Maghrib margins", () => {
+  expect(
+    listDifferences(
+      calculateDay(PARIS, { method: 'France' }),
+      calculateDay(PARIS, { method: 'MWL' }),
+    ),
+  ).toEqual([0, 0, 4, 0, 3, 0]);
+});
+
+describe('elevation', () => {
+  const AMMAN = { lat: 31.95, lng: 35.91, timezone: 'Asia/Amman', country: 'JO' };
+
+  function measureElevationEffect(method, elevation) {
+    return listDifferences(
+      calculateDay({ ...AMMAN, elevation }, { method }),
+      calculateDay({ ...AMMAN, elevation: 0 }, { method }),
+    );
+  }
+
+  test('moves the times of only four methods', () => {
+    expect(METHOD_IDS.filter((id) => measureElevationEffect(id, 2000).some(Boolean))).toEqual([
+      'Indonesia',
+      'Morocco',
+      'Tunisia',
+      'Jordan',
+    ]);
   });
 
-  test.each(days)('Maghrib is not earlier than in %s', (day) => {
-    expect(measureErrorMinutes(position, day).maghrib).toBeGreaterThanOrEqual(0);
+  test.each([
+    [519, [0, 0, 0, 0, 0, 0]],
+    [520, [0, -4, 0, 0, 4, 0]],
+  ])("of %d m moves Kemenag's times by %j", (elevation, expected) => {
+    expect(measureElevationEffect('Indonesia', elevation)).toEqual(expected);
+  });
+
+  test.each([-233, -9999])('of %d m counts as sea level', (elevation) => {
+    expect(measureElevationEffect('Jordan', elevation)).toEqual([0, 0, 0, 0, 0, 0]);
   });
 });

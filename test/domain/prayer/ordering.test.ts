@@ -1,13 +1,12 @@
 import * as fc from 'fast-check';
-import cities from '@/assets/data/cities.json';
-import { cityAt } from '@/domain/places/cities';
 import { ASR_SCHOOLS, HIGH_LAT_RULES } from '@/domain/prayer/conventions';
 import { METHOD_IDS } from '@/domain/prayer/methods';
 import { addDays, daysFrom } from '@/domain/time/civilDate';
 import { MINUTE } from '@/domain/time/instant';
-import { TROMSO } from '@/test/support/localities';
+import { APIA, TROMSO } from '@/test/support/localities';
 import { formatLocalDateTime } from '@/test/support/time';
 import { buildTimetable } from '@/test/support/timetable';
+import { PUBLISHED_DAYS } from './publishedDays';
 
 const anyLatitude = fc
   .oneof(
@@ -17,10 +16,10 @@ const anyLatitude = fc
   )
   .map((hundredths) => hundredths / 100);
 
-/** A real city's longitude and time zone at any latitude. */
+/** A real city's longitude, elevation and time zone at any latitude. */
 const anyPlace = fc
-  .tuple(fc.nat(cities.rows.length - 1), anyLatitude)
-  .map(([rank, lat]) => ({ ...cityAt(cities, rank), lat }));
+  .tuple(fc.constantFrom(APIA, ...PUBLISHED_DAYS.map(({ site }) => site)), anyLatitude)
+  .map(([site, lat]) => ({ ...TROMSO, ...site, lat }));
 
 const anySettings = fc.record({
   method: fc.constantFrom(...METHOD_IDS),
@@ -61,7 +60,17 @@ test('Dhuhr falls on the requested civil date', () => {
   });
 });
 
-describe.each(['Tehran', 'Turkey', 'UmmAlQura', 'Moonsighting'])('%s', (method) => {
+describe.each([
+  'Tehran',
+  'Turkey',
+  'UmmAlQura',
+  'Moonsighting',
+  'London',
+  'Norway',
+  'Tatarstan',
+  'Netherlands',
+  'Kosovo',
+])('%s', (method) => {
   test.each([65.7, 66.5, 67.4, 69.65, 89])(
     'is ordered on every day of a year at latitude %d',
     (lat) => {

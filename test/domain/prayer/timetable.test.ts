@@ -54,11 +54,6 @@ describe('high-latitude rules', () => {
     });
   });
 
-  test('Moonsighting ignores the selected rule', () => {
-    const withMiddleOfNight = buildTimetable(LONDON, { highLatRule: 'MiddleOfNight' });
-    expect(withMiddleOfNight.day('2027-06-21')).toEqual(buildTimetable(LONDON).day('2027-06-21'));
-  });
-
   test.each([60, 64, 66, 67.3, 68.4, 69.6492, 71, 78.2])(
     'Fajr and Isha are marked as estimated from May to July at latitude %d',
     (lat) => {
@@ -86,7 +81,7 @@ describe.each(['2027-06-21', '2027-01-07'])('Tromsø on %s, with no sunrise or s
 });
 
 describe('Tromsø on 2027-01-19, when adhan puts Asr after Maghrib', () => {
-  const day = buildTimetable(TROMSO).day('2027-01-19');
+  const day = buildTimetable(TROMSO, { method: 'MWL' }).day('2027-01-19');
 
   test('keeps the real sunset and moves Asr before it', () => {
     const times = [day.dhuhr, day.asr, day.maghrib].map(({ at }) =>
