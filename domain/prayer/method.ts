@@ -11,7 +11,8 @@ export type Twilight =
   /** Minutes on the 1st and the 16th of each month, from January. */
   | { minutesByHalfMonth: readonly number[] };
 
-export type SummerRuleId = 'diyanet' | 'dutch' | 'belgian' | 'french' | 'norwegian' | 'moscow' | 'tatar';
+export type SummerRuleId =
+  'diyanet' | 'dutch' | 'belgian' | 'french' | 'norwegian' | 'moscow' | 'tatar';
 
 /** Minutes added to Fajr, sunrise, Dhuhr, Asr, Maghrib and Isha. */
 type Margins = readonly [number, number, number, number, number, number];

@@ -13,7 +13,11 @@ const EQUATOR_TWILIGHT = 75 * MINUTE;
 const UNREACHABLE_ANGLE = 90;
 
 function readCurves(midnight: Instant, lat: number): Record<TwilightPrayer, number> {
-  const parameters = new CalculationParameters('MoonsightingCommittee', UNREACHABLE_ANGLE, UNREACHABLE_ANGLE);
+  const parameters = new CalculationParameters(
+    'MoonsightingCommittee',
+    UNREACHABLE_ANGLE,
+    UNREACHABLE_ANGLE,
+  );
   const { fajr, sunrise, sunset, isha } = calculateAdhanDay(midnight, { lat, lng: 0 }, parameters);
   return { fajr: sunrise.getTime() - fajr.getTime(), isha: isha.getTime() - sunset.getTime() };
 }
@@ -22,7 +26,11 @@ const getNorthernCurves = memoize((midnight: Instant) => readCurves(midnight, RE
 const getSouthernCurves = memoize((midnight: Instant) => readCurves(midnight, -REFERENCE_LATITUDE));
 
 /** The length of the Moonsighting Committee's dawn or dusk, in milliseconds. */
-export function getSeasonalTwilight(prayer: TwilightPrayer, midnight: Instant, lat: number): number {
+export function getSeasonalTwilight(
+  prayer: TwilightPrayer,
+  midnight: Instant,
+  lat: number,
+): number {
   const curves = lat >= 0 ? getNorthernCurves(midnight) : getSouthernCurves(midnight);
   return interpolate(EQUATOR_TWILIGHT, curves[prayer], Math.abs(lat) / REFERENCE_LATITUDE);
 }

@@ -40,7 +40,9 @@ export function getDiyanetLimit(prayer: TwilightPrayer, day: DayContext): Instan
       -getTwilightAngle(method[twilight]),
       TWILIGHT_SIDES[twilight],
     );
-  const isInGap = (date: Instant): boolean => getLowestAltitude(position.lat, getEphemeris(date).declination) >= -getTwilightAngle(method.fajr);
+  const isInGap = (date: Instant): boolean =>
+    getLowestAltitude(position.lat, getEphemeris(date).declination) >=
+    -getTwilightAngle(method.fajr);
 
   // Isha takes a third of the time from Maghrib to Fajr on the last day before the gap.
   const anchorDay = isInGap(solstice) ? findLastDay(solstice, -DAY, isInGap) - DAY : solstice;

@@ -39,7 +39,9 @@ describe('Diyanet, chosen by hand', () => {
 
 test("Norway's Fajr stays at Trondheim's published 04:09 through most of April", () => {
   const { day } = buildTimetable({ ...TROMSO, lat: 63.4305, lng: 10.3951 });
-  const times = daysFrom('2026-04-01', 26).map((date) => formatLocalTime(day(date).fajr.at, TROMSO.timezone));
+  const times = daysFrom('2026-04-01', 26).map((date) =>
+    formatLocalTime(day(date).fajr.at, TROMSO.timezone),
+  );
   expect(new Set(times)).toEqual(new Set(['04:09']));
 });
 

@@ -89,7 +89,9 @@ describe.each([
       const coordinates = new Coordinates(lat, LONDON.lng);
       const expected = new PrayerTimes(coordinates, new Date(`${date}T12:00`), parameters);
       for (const prayer of ['fajr', 'isha']) {
-        expect(Math.abs(timetable.day(date)[prayer].at - expected[prayer])).toBeLessThan(1.5 * MINUTE);
+        expect(Math.abs(timetable.day(date)[prayer].at - expected[prayer])).toBeLessThan(
+          1.5 * MINUTE,
+        );
       }
     }
   });

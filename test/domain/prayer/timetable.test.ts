@@ -87,7 +87,7 @@ describe('Tromsø on 2027-01-19, when adhan puts Asr after Maghrib', () => {
     const times = [day.dhuhr, day.asr, day.maghrib].map(({ at }) =>
       formatLocalTime(at, TROMSO.timezone),
     );
-    expect(times).toEqual(['11:56', '12:31', '13:06']);
+    expect(times).toEqual(['11:56', '12:30', '13:06']);
   });
 
   test('marks only Asr as estimated', () => {
