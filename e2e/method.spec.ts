@@ -1,5 +1,12 @@
 import { LONDON, PARIS } from '@/test/support/localities';
-import { getButton, getPrayerRow, getVisibleText, launchOnboardedApp, navigateBack, openTab } from './support/app';
+import {
+  getButton,
+  getPrayerRow,
+  getVisibleText,
+  launchOnboardedApp,
+  navigateBack,
+  openTab,
+} from './support/app';
 import { expect, test } from './support/fixtures';
 
 const COLOGNE = { ...PARIS, name: 'Cologne', lat: 50.933, lng: 6.95, country: 'DE' };
@@ -29,7 +36,9 @@ test.describe('the method picker in London', () => {
   });
 
   test("shows each method's times for today", async ({ page }) => {
-    await expect(getMethodRow(page, 'London Unified')).toContainText(/Fajr\s06:25 · Maghrib\s16:13 · Isha\s17:49/);
+    await expect(getMethodRow(page, 'London Unified')).toContainText(
+      /Fajr\s06:25 · Maghrib\s16:13 · Isha\s17:49/,
+    );
   });
 
   test('finds a method by a country that uses it', async ({ page }) => {
@@ -64,7 +73,7 @@ test.describe('the method picker in London', () => {
     await searchMethods(page, 'custom');
     await getMethodRow(page, 'Custom').click();
     await expect(getMethodRow(page, 'Custom')).toContainText(/Fajr\s06:02/);
-    await getButton(page, 'Increase Fajr angle').click();
+    await getButton(page, 'Increase: Fajr angle').click();
     await expect(getMethodRow(page, 'Custom')).toContainText(/Fajr\s05:59/);
   });
 });

@@ -1,8 +1,9 @@
 import { memo, type ReactNode, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { usePlace } from '@/contexts/PlaceContext';
+import { usePalette } from '@/contexts/ThemeContext';
 import type { MethodChoice } from '@/domain/prayer/conventions';
 import { createTimetable } from '@/domain/prayer/timetable';
 import type { CivilDate } from '@/domain/time/civilDate';
@@ -10,7 +11,9 @@ import { useChoiceName } from '@/hooks/useChoiceName';
 import { useMethodDescription } from '@/hooks/useMethodDescription';
 import { useSettings } from '@/hooks/useSettings';
 import { Card } from '../ui/Card';
-import { ChoiceRow } from '../ui/ChoiceRow';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { CustomAngleRows } from './CustomAngleRows';
 
 const PREVIEW_PRAYERS = ['fajr', 'maghrib', 'isha'] as const;
@@ -47,6 +50,7 @@ function usePreviewText({ method, date }: Props): string {
 }
 
 export const MethodRow = memo(function MethodRow({ method, date }: Props): ReactNode {
+  const { primary, secondary } = usePalette();
   const [settings, change] = useSettings();
   const getName = useChoiceName('method');
   const describeMethod = useMethodDescription();
@@ -54,15 +58,36 @@ export const MethodRow = memo(function MethodRow({ method, date }: Props): React
   const chosen = method === settings.method;
   return (
     <Card flush style={styles.card}>
-      <ChoiceRow
-        title={getName(method)}
-        subtitle={`${previewText}\n${describeMethod(method)}`}
-        chosen={chosen}
+      <Touchable
+        role="radio"
+        aria-checked={chosen}
         onPress={() => change({ method })}
-      />
+        style={styles.row}
+      >
+        <View style={styles.heading}>
+          <Text kind="label" style={styles.title}>
+            {getName(method)}
+          </Text>
+          <Icon
+            name={chosen ? 'check-circle' : 'circle-outline'}
+            size={24}
+            color={chosen ? primary : secondary}
+          />
+        </View>
+        <Text kind="caption" color={primary} style={styles.times}>
+          {previewText}
+        </Text>
+        <Text kind="caption">{describeMethod(method)}</Text>
+      </Touchable>
       {chosen && method === 'Custom' && <CustomAngleRows />}
     </Card>
   );
 });
 
-const styles = StyleSheet.create({ card: { marginBottom: SPACE.sm } });
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACE.sm },
+  row: { padding: SPACE.md, gap: SPACE.xs },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  title: { flex: 1 },
+  times: { fontWeight: '600' },
+});

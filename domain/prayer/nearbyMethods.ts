@@ -65,7 +65,7 @@ function measureDistanceKm(id: MethodId, site: Site): number {
   return Math.min(Number.MAX_VALUE, ...distances);
 }
 
-/** Every method once, nearest first. `nearby` starts with the automatic one, and includes MWL. */
+/** Every method once, nearest first. The automatic one leads `nearby`, and Custom `elsewhere`. */
 export function groupMethodsByDistance(site: Site): { nearby: MethodId[]; elsewhere: MethodId[] } {
   const ranked = METHOD_IDS.map((id) => ({ id, km: measureDistanceKm(id, site) })).sort(
     (a, b) => a.km - b.km,
@@ -77,8 +77,6 @@ export function groupMethodsByDistance(site: Site): { nearby: MethodId[]; elsewh
     ...nearest.map(({ id }) => id),
     'MWL',
   ]);
-  return {
-    nearby: [...nearby],
-    elsewhere: ranked.map(({ id }) => id).filter((id) => !nearby.has(id)),
-  };
+  const distant = ranked.map(({ id }) => id).filter((id) => id !== 'Custom' && !nearby.has(id));
+  return { nearby: [...nearby], elsewhere: ['Custom', ...distant] };
 }

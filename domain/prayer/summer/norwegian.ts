@@ -1,11 +1,12 @@
 import { clamp } from '../../range';
-import { HOUR, type Instant, MINUTE } from '../../time/instant';
+import { type Instant, MINUTE } from '../../time/instant';
 import { HORIZON } from '../ephemeris';
 import { interpolate } from '../interpolate';
 import { getTwilightAngle } from '../method';
 import { type DayContext, getNightShareLimit, type TwilightPrayer } from '../night';
 import { POLAR_FALLBACK_LATITUDE } from '../sun';
 import { createFixedSunPath, EVENING, getMeanMidnight } from '../sunPath';
+import { convertSummerClock, getClockShift } from './clock';
 import { findZeroDay, getSeason } from './season';
 
 /** South of Norway the nights are too long for the rule's clock times. */
@@ -14,14 +15,16 @@ const MIN_LATITUDE = 57.9;
 const MIN_DAWN = 61 * MINUTE;
 const MIN_DUSK = 45 * MINUTE;
 
-/** The latitudes of Oslo and Trondheim, whose timetables the times below are fitted to. */
-const FITTED_LATITUDES = { min: 59.9, max: 63.4 };
+/** Oslo and Bergen lie south of `min`, and Trondheim at `max`. */
+const FITTED_LATITUDES = { min: 60.4, max: 63.4 };
 
 /** Fajr's frozen time at those two latitudes, in minutes of mean solar time. */
 const FROZEN_FAJR = { spring: [140, 171], autumn: [120, 138] } as const;
 
-/** The mean solar time from which Isha leaves its angle. */
-const ISHA_RAMP_START = 20 * HOUR + 42 * MINUTE;
+/** Isha leaves its angle at this clock time in the whole country. */
+const ISHA_RAMP_START = convertSummerClock(22, 0);
+
+const NORWAY_LONGITUDES = { min: 3, max: 33 };
 
 function getEarliestFajr({ sun }: DayContext): Instant {
   const { midnight, position } = sun;
@@ -35,7 +38,7 @@ function getEarliestFajr({ sun }: DayContext): Instant {
 
 function getLatestIsha({ sun, method }: DayContext): Instant | null {
   const { midnight, position } = sun;
-  const startClock = getMeanMidnight(0, position.lng) + ISHA_RAMP_START;
+  const startClock = ISHA_RAMP_START + getClockShift(position.lng, NORWAY_LONGITUDES);
   function getExcess(date: Instant): number {
     const path = createFixedSunPath(date, position);
     const isha = path.findCrossing(-getTwilightAngle(method.isha), EVENING);

@@ -1,5 +1,5 @@
 import { clamp } from '../../range';
-import { DAY, HOUR, type Instant, MINUTE } from '../../time/instant';
+import { DAY, type Instant, MINUTE } from '../../time/instant';
 import { HORIZON } from '../ephemeris';
 import type { SummerRuleId } from '../method';
 import {
@@ -11,24 +11,20 @@ import {
   type TwilightPrayer,
 } from '../night';
 import { createFixedSunPath, getMeanMidnight, MORNING } from '../sunPath';
+import { convertSummerClock, getClockShift } from './clock';
 import { getDiyanetLimit } from './diyanet';
 import { getNorwegianLimit } from './norwegian';
 
+const DUTCH_LONGITUDES = { min: 3, max: 8 };
 const BRUSSELS_LONGITUDE = 4.35;
 
 /** EMB's reference is 45° N. A quarter of a degree more reproduces its June times. */
 const BELGIAN_REFERENCE = { position: { lat: 45.25, lng: 0 }, fajr: 18, isha: 17 } as const;
 
-/** A time on Central European Summer Time's clock, as milliseconds from 0h UT. */
-function convertSummerClock(hour: number, minute: number): number {
-  return (hour - 2) * HOUR + minute * MINUTE;
-}
-
-/** VIN: 03:30 and 23:30 in the whole country. Abroad they move an hour for each 15° of longitude. */
+/** VIN: 03:30 and 23:30 in the whole country. */
 function getDutchLimit(prayer: TwilightPrayer, { sun }: DayContext): Instant {
-  const meridian = Math.round(sun.position.lng / 15) * 15;
   const clock = prayer === 'fajr' ? convertSummerClock(3, 30) : convertSummerClock(23, 30);
-  return getMeanMidnight(sun.midnight, meridian) + clock;
+  return sun.midnight + clock + getClockShift(sun.position.lng, DUTCH_LONGITUDES);
 }
 
 /**

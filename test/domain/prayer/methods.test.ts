@@ -44,13 +44,12 @@ test('only the methods with no publisher lack published days', () => {
   expect(METHOD_IDS.filter((id) => !testedIds.includes(id))).toEqual(['France', 'Custom']);
 });
 
-test("France is MWL with the French mosques' Dhuhr and Maghrib margins", () => {
-  expect(
-    listDifferences(
-      calculateDay(PARIS, { method: 'France' }),
-      calculateDay(PARIS, { method: 'MWL' }),
-    ),
-  ).toEqual([0, 0, 4, 0, 3, 0]);
+test.each([
+  ['France', 'MWL', [0, 0, 4, 0, 3, 0]],
+  ['Islamabad', 'Pakistan', [0, 0, 0, 0, 3, 0]],
+])('%s differs from %s by %j minutes', (method, baseMethod, expected) => {
+  const baseDay = calculateDay(PARIS, { method: baseMethod });
+  expect(listDifferences(calculateDay(PARIS, { method }), baseDay)).toEqual(expected);
 });
 
 describe('elevation', () => {
