@@ -20,7 +20,7 @@ for (const [locale, messages] of Object.entries({ en, ar })) {
       test.use({ locale, colorScheme });
 
       test('axe finds no serious violation on any screen', async ({ page }) => {
-        await visitAllScreens(page, messages, async (screenName) => {
+        await visitAllScreens(page, { messages }, async (screenName) => {
           expect.soft(await listSeriousViolations(page), screenName).toEqual([]);
         });
       });

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { launchOnboardedApp } from './support/app';
+import { LANGUAGES } from '@/domain/language';
+import { getPrayerRow, launchOnboardedApp } from './support/app';
 import { expect, test } from './support/fixtures';
 import { visitAllScreens } from './support/screens';
-import { emulateTextScale } from './support/textScale';
 
 const SMALL_PHONE = { width: 320, height: 568 };
 const TABLET = { width: 820, height: 1180 };
@@ -13,7 +13,9 @@ function listOverflowingTexts(page) {
     elements
       .filter((element) => element.checkVisibility({ opacityProperty: true }))
       .filter((element) => {
-        const { left, right } = element.getBoundingClientRect();
+        const range = document.createRange();
+        range.selectNodeContents(element);
+        const { left, right } = range.getBoundingClientRect();
         return (
           left < 0 || right > window.innerWidth || element.scrollWidth > element.clientWidth + 1
         );
@@ -50,8 +52,7 @@ for (const [locale, viewport, fontScale] of [
 
     test('text and touch targets fit on every screen', async ({ page }) => {
       const messages = JSON.parse(readFileSync(`locales/${locale}.json`, 'utf8'));
-      await emulateTextScale(page, fontScale);
-      await visitAllScreens(page, messages, async (screenName) => {
+      await visitAllScreens(page, { messages, fontScale }, async (screenName) => {
         expect.soft(await listOverflowingTexts(page), screenName).toEqual([]);
         expect.soft(await listUndersizedControls(page, screenName), screenName).toEqual([]);
       });
@@ -59,12 +60,29 @@ for (const [locale, viewport, fontScale] of [
   });
 }
 
-test('tab labels are hidden when the bar is too narrow for them', async ({ page }) => {
-  await launchOnboardedApp(page, { records: { settings: { language: 'ar' } } });
-  const labelContainer = page
-    .getByTestId('tab-settings')
-    .locator('[aria-hidden]', { hasText: 'الإعدادات' });
-  await expect(labelContainer).toHaveCSS('opacity', '1');
-  await page.setViewportSize(SMALL_PHONE);
-  await expect(labelContainer).toHaveCSS('opacity', '0');
+for (const [width, fontScale, expectedCount] of [
+  [360, 1.3, 7],
+  [320, 1, 1],
+]) {
+  for (const language of LANGUAGES) {
+    test(`${language} at ${width} points with ${fontScale * 100}% text has ${expectedCount} tab labels`, async ({ page }) => {
+      await page.setViewportSize({ width, height: 640 });
+      await launchOnboardedApp(page, { fontScale, records: { settings: { language } } });
+      await expect(page.getByRole('tab').filter({ hasText: /[A-Za-z\u0600-\u06FF]/ })).toHaveCount(expectedCount);
+    });
+  }
+}
+
+for (const fontScale of [1, 2]) {
+  test(`the countdown is in view at 360×640 with ${fontScale * 100}% text and a banner`, async ({ page }) => {
+    await page.setViewportSize({ width: 360, height: 640 });
+    await launchOnboardedApp(page, { now: '2027-01-07T22:20:00Z', fontScale, alerts: 'denied' });
+    await expect(page.getByTestId('next-prayer')).toContainText(/Isha in\d+ min \d+ s/);
+    await expect(page.getByTestId('next-prayer')).toBeInViewport({ ratio: 1 });
+  });
+}
+
+test('prayer times double in size at 200% text', async ({ page }) => {
+  await launchOnboardedApp(page, { fontScale: 2 });
+  await expect(getPrayerRow(page, 'dhuhr').getByText('12:03')).toHaveCSS('font-size', '46px');
 });

@@ -54,14 +54,16 @@ export function listAnnouncements(
   queue: readonly AlarmTime[],
 ): Announcement[] {
   const queuedTimes = new Map(queue.map(({ id, fireAt }) => [id, fireAt]));
-  return alarms.flatMap((alarm) =>
-    alarm.events.map((event) => ({
+  return alarms.flatMap((alarm) => {
+    const fireAt = queuedTimes.get(alarm.id) ?? alarm.fireAt;
+    // After a failed replacement the queue can hold an earlier time, and that is what is announced.
+    return alarm.events.map((event) => ({
       eventId: event.id,
-      eventAt: event.fireAt,
+      eventAt: Math.min(event.fireAt, fireAt),
       alarmId: alarm.id,
-      fireAt: queuedTimes.get(alarm.id) ?? alarm.fireAt,
-    })),
-  );
+      fireAt,
+    }));
+  });
 }
 
 /** Returns the `events` that are still to be announced. Those before `now` are due at once. */

@@ -6,7 +6,7 @@ import { advanceToAlarm } from './devControls';
  * Navigates from a fresh install through every screen and awaits `onScreen(screenName)` on each.
  * `messages` is the locale file of the browser's language.
  */
-export async function visitAllScreens(page: Page, messages, onScreen) {
+export async function visitAllScreens(page: Page, { messages, fontScale = 1 }, onScreen) {
   const clickButton = (name) => getButton(page, name).first().click();
   const clickBack = () => navigateBack(page, messages.common.back);
   const clickNext = () => page.getByTestId('onboarding-next').click();
@@ -15,7 +15,7 @@ export async function visitAllScreens(page: Page, messages, onScreen) {
     await onScreen(screenName);
   }
 
-  await launchApp(page, { now: '2027-02-19T11:10:05Z', position: '24.47,39.61', heading: '150' });
+  await launchApp(page, { now: '2027-02-19T11:10:05Z', position: '24.47,39.61', heading: '150', fontScale });
   await reportScreen('onboarding-language', messages.app.tagline);
   await clickNext();
   await reportScreen('onboarding-location', messages.onboarding.locationTitle);
@@ -40,6 +40,12 @@ export async function visitAllScreens(page: Page, messages, onScreen) {
   await clickButton(messages.adhkar.categories.waking);
   await reportScreen('adhkar-reader', messages.adhkar.tap);
   await clickBack();
+  await clickButton(messages.adhkar.categories.general);
+  await reportScreen('everyday-duas', messages.adhkar.when.distress);
+  await clickButton(messages.adhkar.when.distress);
+  await reportScreen('dua', messages.adhkar.books.bukhari);
+  await clickBack();
+  await clickBack();
 
   await openTab(page, 'calendar');
   await reportScreen('calendar', messages.calendar.occasions.ramadan);
@@ -58,10 +64,11 @@ export async function visitAllScreens(page: Page, messages, onScreen) {
   await reportScreen('settings', messages.settings.hijriOffset);
   for (const [screenName, rowTitle, expectedText] of [
     ['language', messages.settings.language, 'Bahasa Indonesia'],
-    ['method', messages.calculation.method, messages.calculation.customHelp],
+    ['method', messages.calculation.method, messages.methods.UmmAlQura],
     ['asr-school', messages.calculation.asrSchool, messages.calculation.help.Hanafi],
     ['high-latitude-rule', messages.calculation.highLatRule, messages.calculation.ruleHelp],
-    ['alert-health', messages.health.title, messages.health.clear],
+    ['alerts', messages.settings.alertsHelp, messages.prayerAlert.lengthHelp],
+    ['hijri-calendar', messages.hijriCalendar.title, messages.hijriCalendar.title],
     ['about', messages.about.title, messages.about.promise],
   ]) {
     await clickButton(rowTitle);
@@ -69,8 +76,19 @@ export async function visitAllScreens(page: Page, messages, onScreen) {
     await clickBack();
   }
 
+  await clickButton(messages.health.title);
+  await reportScreen('alert-health', messages.health.clear);
+  await clickButton(messages.health.pending);
+  await reportScreen('pending-alerts', messages.alerts.prayerTitles.dhuhr);
+  await clickBack();
+  await clickBack();
+
   await clickButton(messages.place.title);
-  await reportScreen('place', messages.place.private);
+  await clickButton(messages.savedPlaces.save);
+  await reportScreen('place', messages.savedPlaces.help);
+  await clickButton(messages.savedPlaces.edit.replace('{{place}}', ''));
+  await reportScreen('edit-place', messages.common.delete);
+  await clickButton(messages.common.cancel);
   await page.getByRole('textbox').fill('london');
   await reportScreen('place-search', 'Ontario');
   await clickButton(messages.place.coordinates);

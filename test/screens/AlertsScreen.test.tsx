@@ -45,7 +45,7 @@ test('Fajr’s Wake me switch schedules repeats', async () => {
 
 describe('a mute until Fajr at 06:05', () => {
   beforeEach(async () => {
-    await renderApp(createFakeServices({ now: '2027-01-07T06:05-05:00', place: NEW_YORK }));
+    await renderApp(createFakeServices({ now: '2027-01-10T06:05-05:00', place: NEW_YORK }));
     await pressControl('Mute alerts');
     await pressControl('Until Fajr');
   });

@@ -3,10 +3,10 @@ import { MINUTE } from '@/domain/time/instant';
 import { NEW_YORK } from '@/test/support/localities';
 import { buildTimetable } from '@/test/support/timetable';
 
-const FAJR_TOMORROW = Date.parse('2027-01-08T05:58-05:00');
+const FAJR_TOMORROW = Date.parse('2027-01-11T05:58-05:00');
 const mute = createMute(
   'untilFajr',
-  Date.parse('2027-01-07T06:05-05:00'),
+  Date.parse('2027-01-10T06:05-05:00'),
   buildTimetable(NEW_YORK),
 );
 

@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@/domain/time/instant';
 import { startMute, updatePrayerAlert } from '@/services/actions/alerts';
 import { setActivePlace, setPrayerAdjustment } from '@/services/actions/places';
-import { LONDON, READING } from '@/test/support/localities';
+import { LONDON, NEW_YORK, READING } from '@/test/support/localities';
 import { createSyncedCore, restartCore } from '@/test/support/services';
 
 const MAGHRIB_ID = 'prayer.maghrib.2027-01-07';
@@ -116,4 +116,15 @@ test('silencing a prayer cancels its overdue athan', async () => {
   core.clock.advanceTo(MAGHRIB + MINUTE);
   await updatePrayerAlert(core.store, 'maghrib', { mode: 'silent' });
   expect(await listAthanTimes()).toEqual([]);
+});
+
+test('an alarm that could not be moved hours later does not suppress the right one', async () => {
+  jest.spyOn(core.scheduler, 'schedule').mockRejectedValue(new Error('schedule failed'));
+  await setActivePlace(core, NEW_YORK, 'manual');
+  await core.sync.run();
+  advanceTo(MAGHRIB + MINUTE);
+
+  core.scheduler.schedule.mockRestore();
+  await core.sync.run();
+  expect(core.alerts.queue.has(MAGHRIB_ID)).toBe(true);
 });

@@ -37,18 +37,18 @@ async function runSync({ sync }) {
 }
 
 /**
- * Runs the real store, planner and sync under fake timers. `actual` and `expected` omit the time
- * from a rejected call or a force-stop until an hour after the next sync, and under iOS's cap the
- * repeats that are over a day away.
+ * Runs the real store, planner and sync under fake timers, for a year or until the first difference.
+ * `actual` and `expected` omit the time from a rejected call or a force-stop until an hour after the
+ * next sync, and under iOS's cap the repeats that are over a day away.
  */
-export async function simulateYear({ place: homePlace, seed, capacity, dayCount = 365 }) {
+export async function simulateYear({ place: homePlace, seed, capacity }) {
   const scheduler = new FaultyScheduler(capacity);
   const services = {
     ...createFakeServices({ now: '2027-01-01T00:00:30Z', place: homePlace }),
     scheduler,
   };
   const { clock } = services;
-  const endTime = clock.now() + dayCount * DAY;
+  const endTime = clock.now() + 365 * DAY;
   const steps = generateSteps(homePlace, seed);
   const oracle = new Oracle();
   const actual = [];
@@ -56,7 +56,7 @@ export async function simulateYear({ place: homePlace, seed, capacity, dayCount 
   let records = buildAlertRecords({ place: homePlace });
   let wasFaulty = false;
 
-  while (clock.now() < endTime) {
+  while (clock.now() < endTime && actual.join() === expected.join()) {
     const step = steps.pop();
     const now = clock.now() + (step.clockShiftMinutes ?? 0) * MINUTE;
     clock.jumpTo(now);

@@ -76,10 +76,9 @@ test.each([
 ])('the simulation detects a planner that %s', async (_, faultyPlanner) => {
   planAlarms.mockImplementation(faultyPlanner);
   const { actual, expected } = await simulateYear({
-    place: LONDON,
-    seed: 1,
+    place: MAKKAH,
+    seed: 2,
     capacity: IOS_CAPACITY,
-    dayCount: 70,
   });
   expect(actual).not.toEqual(expected);
 });
