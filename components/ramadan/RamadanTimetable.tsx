@@ -44,9 +44,10 @@ export function RamadanTimetable({ ramadan, today, children }: Props): ReactNode
   return (
     <SectionList
       sections={[{ data: daysFrom(ramadan.start, rowCount) }]}
+      keyExtractor={(date) => date}
       stickySectionHeadersEnabled
-      initialNumToRender={1}
-      maxToRenderPerBatch={6}
+      initialNumToRender={2}
+      maxToRenderPerBatch={4}
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.listHeader}
       ListHeaderComponent={

@@ -1,7 +1,5 @@
 import { clamp } from '../range';
-import { addDays, type CivilDate, daysBetween, utcMidnight } from '../time/civilDate';
-import { DAY } from '../time/instant';
-import { numbersIn } from '../time/zone';
+import { addDays, type CivilDate, daysBetween } from '../time/civilDate';
 
 export interface HijriDate {
   year: number;
@@ -36,18 +34,4 @@ export function constrainStart(month: MonthStart, fixed: MonthStart): CivilDate 
   const limits = MONTH_LENGTHS.map((length) => length * (month.monthIndex - fixed.monthIndex));
   const range = { min: Math.min(...limits), max: Math.max(...limits) };
   return addDays(fixed.start, clamp(daysBetween(fixed.start, month.start), range));
-}
-
-// Hermes on Android rejects the `calendar` option, but takes the calendar in the locale.
-const ummAlQura = new Intl.DateTimeFormat('en-US-u-ca-islamic-umalqura', {
-  timeZone: 'UTC',
-  year: 'numeric',
-  month: 'numeric',
-  day: 'numeric',
-});
-
-/** Null where the phone ignored the calendar and answered with a Gregorian year. */
-export function hijriOf(date: CivilDate, offset: number): HijriDate | null {
-  const [month, day, year] = numbersIn(ummAlQura.format(utcMidnight(date) + (offset + 0.5) * DAY));
-  return month && day && year && year >= 1300 && year <= 1600 ? { year, month, day } : null;
 }

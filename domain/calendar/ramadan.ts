@@ -1,5 +1,5 @@
 import { addDays, type CivilDate } from '../time/civilDate';
-import { getMonthIndex, hijriOf, RAMADAN, SHAWWAL } from './hijri';
+import { getMonthIndex, RAMADAN, SHAWWAL } from './hijri';
 import { createHijriCalendar, type HijriCalendar, type Ramadan } from './hijriCalendar';
 import { getNearestMonthIndex, getUmmAlQuraStart } from './ummAlQura';
 
@@ -12,10 +12,6 @@ const ummAlQura = createHijriCalendar(null, { hijriCalendar: 'UmmAlQura', hijriO
 
 export interface EditableRamadan extends Ramadan {
   ummAlQuraStart: CivilDate;
-}
-
-export function isRamadan(date: CivilDate, offset: number): boolean {
-  return hijriOf(date, offset)?.month === RAMADAN;
 }
 
 export function isUmmAlQuraRamadan(date: CivilDate): boolean {
