@@ -45,6 +45,11 @@ test.describe('while the athan plays after a jump to the next prayer', () => {
     await expect(page.getByTestId('athan-screen')).toBeHidden();
   });
 
+  test('a double tap on Dismiss does not open the tab beneath it', async ({ page }) => {
+    await getButton(page, 'Dismiss').dblclick({ delay: 60 });
+    await expect(page.getByTestId('tab-home')).toHaveAttribute('aria-selected', 'true');
+  });
+
   test('the next athan replaces it on the open screen', async ({ page }) => {
     await advanceToAlarm(page, 'prayer.fajr.2027-01-08');
     await expectPlayingFiles(page, [VOICES[0].fajrFile]);
@@ -68,6 +73,17 @@ test('a tap three hours late opens the screen without sound', async ({ page }) =
 
   await expect(getVisibleText(page, 'It was time for')).toBeVisible();
   await expect(getButton(page, 'Stop')).toBeDisabled();
+});
+
+test('on a silenced phone a tap plays nothing until Play is pressed', async ({ page }) => {
+  await callDevControl(page, 'setSilent', true);
+  await callDevControl(page, 'setForeground', false);
+  await advanceToAlarm(page, DHUHR_ID);
+  await callDevControl(page, 'tap', DHUHR_ID);
+  await expect(getButton(page, 'Stop')).toBeDisabled();
+
+  await getButton(page, 'Play').click();
+  await expectPlayingFiles(page, [VOICES[0].file]);
 });
 
 test('Test athan arrives as a notification and plays', async ({ page }) => {

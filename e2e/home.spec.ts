@@ -39,7 +39,7 @@ test.describe('with the Place in Makkah and the device in New York', () => {
   });
 
   test('Home names the time zone', async ({ page }) => {
-    await expect(getVisibleText(page, 'Times are in Asia/Riyadh time')).toBeVisible();
+    await expect(getVisibleText(page, 'Times are in Makkah time')).toBeVisible();
   });
 });
 

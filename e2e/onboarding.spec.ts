@@ -1,4 +1,5 @@
 import { completeOnboarding, getButton, getPrayerRow, launchApp } from './support/app';
+import { callDevControl } from './support/devControls';
 import { expect, test } from './support/fixtures';
 
 test.use({ locale: 'id-ID' });
@@ -20,4 +21,25 @@ test('a reload after onboarding opens Home', async ({ page }) => {
   await page.reload();
   await expect(getButton(page, 'Jakarta')).toBeVisible();
   await expect(getPrayerRow(page, 'fajr')).toContainText('Subuh');
+});
+
+test.describe('on the alerts step', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.getByTestId('onboarding-next').click();
+    await page.getByTestId('onboarding-next').click();
+    await page.locator('[role=progressbar][aria-valuenow="100"]').waitFor();
+  });
+
+  test('the city is shown with today’s six times', async ({ page }) => {
+    await expect(page.getByText('Jakarta', { exact: true })).toBeVisible();
+    await expect(page.getByRole('img', { name: /\d:\d\d/ })).toHaveCount(6);
+  });
+
+  test('Android’s Back returns to the location step, which remembers the city', async ({
+    page,
+  }) => {
+    await callDevControl(page, 'pressBack');
+    await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '67');
+    await expect(page.getByText('Jakarta', { exact: true })).toBeVisible();
+  });
 });

@@ -24,7 +24,7 @@ import { ARABIC_ATHAN_NAME, ARABIC_PRAYER_NAMES } from '@/locales/fixed';
 export default function AthanScreen({ navigation, route }: ScreenProps<'Athan'>): ReactNode {
   const { prayer, at, isTest, lastUsedAt } = route.params;
   const { playback } = useServices();
-  const { t, place: formatPlace } = useLocalization();
+  const { t, direction, place: formatPlace } = useLocalization();
   const { place, timetable } = usePlace();
   const calendar = useHijriCalendar();
   const now = useNow();
@@ -34,7 +34,9 @@ export default function AthanScreen({ navigation, route }: ScreenProps<'Athan'>)
   const displayedAt = Math.abs(time.at - at) <= LATE_LIMIT ? time.at : at;
   const isIftar = prayer === 'maghrib' && calendar.isRamadan(time.date);
   const isExpired = isTooLate(lastUsedAt, now);
-  const prayerName = t(prayer === 'fajr' ? 'athan.fajr' : `prayers.${prayer}`);
+  // The right-to-left languages read the Arabic name itself.
+  const prayerName =
+    direction === 'ltr' && t(prayer === 'fajr' ? 'athan.fajr' : `prayers.${prayer}`);
 
   useEffect(() => playback.stop, [playback]);
   useEffect(() => {
@@ -66,7 +68,7 @@ export default function AthanScreen({ navigation, route }: ScreenProps<'Athan'>)
           </Text>
           <AthanTitle
             arabicName={ARABIC_PRAYER_NAMES[prayer]}
-            name={isIftar ? `${prayerName} · ${t('ramadan.iftar')}` : prayerName}
+            name={[prayerName, isIftar && t('ramadan.iftar')].filter(Boolean).join(' · ')}
           />
           <LedTime at={displayedAt} size={40} color={ATHAN.led} />
           <Text centred color={ATHAN.text}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/layout';
 import { BOARD } from '@/constants/palette';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { usePlace } from '@/contexts/PlaceContext';
@@ -15,7 +16,7 @@ export function Dates({ schedule: { today, now } }: { schedule: PrayerSchedule }
   const hijriDate = calendar.getHijriDate(today);
   const tonightDate = now >= maghrib.at && calendar.getHijriDate(addDays(today, 1));
   return (
-    <View>
+    <View style={styles.dates}>
       {hijriDate && (
         <Text kind="label" centred color={BOARD.hijri}>
           {hijri(hijriDate)}
@@ -32,3 +33,13 @@ export function Dates({ schedule: { today, now } }: { schedule: PrayerSchedule }
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  dates: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: SPACE.md,
+  },
+});

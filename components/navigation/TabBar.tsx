@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     marginTop: SPACE.xs,
     borderWidth: 1,
     borderRadius: RADIUS.lg,
+    overflow: 'hidden',
   },
   padded: { paddingHorizontal: END_PADDING, borderRadius: RADIUS.pill },
 });

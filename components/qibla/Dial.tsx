@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
+import { useWindowMetrics } from '@/contexts/WindowContext';
 import type { Facing } from '@/hooks/useCompass';
 import { Directed } from '../ui/Directed';
 import { Icon } from '../ui/Icon';
@@ -22,7 +23,7 @@ const MAX_HEIGHT_RATIO = 0.42;
 export function Dial({ bearing, facing }: { bearing: number; facing: Facing }): ReactNode {
   const { t } = useLocalization();
   const { primary, secondary } = usePalette();
-  const maxWidth = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const maxWidth = useWindowMetrics().height * MAX_HEIGHT_RATIO;
   const rotation = useSharedValue(-facing.heading);
   useEffect(() => rotation.set(withTiming(-facing.heading, GLIDE)), [rotation, facing.heading]);
   const turning = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.get()}deg` }] }));

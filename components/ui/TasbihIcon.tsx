@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-/** The centres of the beads, which hang as a loop that narrows to the tassel. */
+/** The centres of the beads: a tilted loop that narrows towards the tassel. */
 const BEADS = [
-  [12, 2.2],
-  [8.4, 3],
-  [15.6, 3],
-  [6, 5.8],
-  [18, 5.8],
-  [6.2, 9.5],
-  [17.8, 9.5],
-  [8.7, 12.3],
-  [15.3, 12.3],
-  [12, 14.2],
+  '13.6 2.4',
+  '18 2.4',
+  '21.3 5.3',
+  '21.5 9.7',
+  '18.8 13.2',
+  '14.6 14.4',
+  '10.3 13.7',
+  '9.1 9.5',
+  '10.2 5.2',
 ];
-const TASSEL = 'M11.3 15.5h1.4v2.3l2.1 5.7h-5.6l2.1-5.7z';
+const CORD_AND_TASSEL =
+  'M9 13.6l.4 1.2C7 15.4 6 16.2 5.7 18L8 23.5H2L4.4 18C4.7 15.6 6.2 14.3 9 13.6z';
 const PATH =
-  BEADS.map(([x, y]) => `M${x} ${y}m-1.9 0a1.9 1.9 0 1 1 3.8 0a1.9 1.9 0 1 1-3.8 0`).join('') +
-  TASSEL;
+  BEADS.map((centre) => `M${centre}m-1.9 0a1.9 1.9 0 1 1 3.8 0a1.9 1.9 0 1 1-3.8 0`).join('') +
+  CORD_AND_TASSEL;
 
 /** Prayer beads, which the icon font lacks. */
 export function TasbihIcon({ size, color }: { size: number; color: string }): ReactNode {

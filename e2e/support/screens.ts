@@ -15,7 +15,12 @@ export async function visitAllScreens(page: Page, { messages, fontScale = 1 }, o
     await onScreen(screenName);
   }
 
-  await launchApp(page, { now: '2027-02-19T11:10:05Z', position: '24.47,39.61', heading: '150', fontScale });
+  await launchApp(page, {
+    now: '2027-02-19T11:10:05Z',
+    position: '24.47,39.61',
+    heading: '150',
+    fontScale,
+  });
   await reportScreen('onboarding-language', messages.app.tagline);
   await clickNext();
   await reportScreen('onboarding-location', messages.onboarding.locationTitle);
@@ -68,7 +73,7 @@ export async function visitAllScreens(page: Page, { messages, fontScale = 1 }, o
     ['asr-school', messages.calculation.asrSchool, messages.calculation.help.Hanafi],
     ['high-latitude-rule', messages.calculation.highLatRule, messages.calculation.ruleHelp],
     ['alerts', messages.settings.alertsHelp, messages.prayerAlert.lengthHelp],
-    ['hijri-calendar', messages.hijriCalendar.title, messages.hijriCalendar.title],
+    ['hijri-calendar', messages.calendar.hijriCalendar, messages.calendar.hijriCalendar],
     ['about', messages.about.title, messages.about.promise],
   ]) {
     await clickButton(rowTitle);

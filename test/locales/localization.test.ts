@@ -18,6 +18,7 @@ test.each([
   ['en', true, '17:05'],
   ['en', false, '5:05 PM'],
   ['ar', false, '5:05 م'],
+  ['ur', false, '5:05 شام'],
 ])('%s with clock24=%s formats the time as %s', async (language, clock24, expected) => {
   const localization = await loadLocalization({ language, clock24 });
   expect(localization.time(Date.parse('2027-01-07T14:05Z'), 'Asia/Riyadh')).toBe(expected);
@@ -30,6 +31,20 @@ test.each([
 ])('%s formats the full date as %s', async (language, expected) => {
   const localization = await loadLocalization({ language, clock24: true });
   expect(localization.fullDate('2027-01-07')).toBe(expected);
+});
+
+test('French writes the first of a month as an ordinal', async () => {
+  const localization = await loadLocalization({ language: 'fr', clock24: true });
+  expect(localization.date('2027-03-01')).toBe('1er mars 2027');
+});
+
+test.each([
+  [3288, '54 min 48 s'],
+  [3600, '1 h 0 min'],
+  [0.2, '0 min 01 s'],
+])('a countdown of %d seconds reads "%s"', async (seconds, expected) => {
+  const localization = await loadLocalization({ language: 'en', clock24: true });
+  expect(localization.countdown(seconds * 1000)).toBe(expected);
 });
 
 test('a locality without a name is shown as coordinates', async () => {

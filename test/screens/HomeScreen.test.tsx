@@ -30,8 +30,8 @@ test('a prayer row has one sentence as its accessible name', () => {
 describe('the one-second tick', () => {
   test('updates a countdown that is hidden from screen readers', async () => {
     await advanceSeconds(3);
-    expect(screen.getByText('in 2:11:57', { includeHiddenElements: true })).toBeOnTheScreen();
-    expect(screen.queryByText('in 2:11:57')).toBeNull();
+    expect(screen.getByText('2 h 11 min', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(screen.queryByText('2 h 11 min')).toBeNull();
   });
 
   test.each([
