@@ -1,0 +1,193 @@
+import type { Site } from '../../prayer/calculator';
+import type { AsrSchool } from '../../prayer/conventions';
+import { type Prayer, PRAYERS } from '../../prayer/prayers';
+import { type CivilDate, utcDateOf } from '../../time/civilDate';
+import { DAY } from '../../time/instant';
+import { getMedian, getShare, omitNulls, sampleEvenly } from '../statistics';
+import { createSunReference } from '../sunReference';
+import type { TableDay } from '../table';
+import { type ColumnProfile, isOnPrayerSide, listSunOffsets, profileColumn } from './columnProfile';
+import { findCongregationColumns } from './congregationColumns';
+import type { DateReading } from './dateFields';
+import { attachDates, type DatedRow, type DatedRows } from './datedRows';
+import { type DateSearch, findDates, type FoundDates } from './findDates';
+import { createRefusal, MAX_ROW_COUNT, type Refusal, type Sheet } from './sheet';
+import { type ColumnChoice, findStartColumns, type StartColumns } from './startColumns';
+import { readTimeGrid, type TimeGrid } from './timeGrid';
+
+export interface ImportOptions {
+  site: Site;
+  /** Chooses between two Asr columns. */
+  asrSchool: AsrSchool;
+  today: CivilDate;
+  /** The user's answer to a StartDateQuestion. Ignored unless it is one of the options. */
+  startDate?: CivilDate;
+  /** The sheet that the user chose. */
+  sheetName?: string;
+}
+
+export interface StartDateQuestion {
+  status: 'needsStartDate';
+  options: CivilDate[];
+  bestOption: CivilDate;
+}
+
+/** A table's dates and columns, before its cells are checked. */
+export interface Analysis extends DatedRows, Omit<DateReading, 'days'> {
+  status: 'analyzed';
+  columns: ColumnProfile[];
+  choices: TableDay<ColumnChoice>;
+  sheetName: string;
+  hasUnreadSheets: boolean;
+}
+
+export type AnalysisResult = Analysis | StartDateQuestion | Refusal;
+
+interface DatedGrid {
+  grid: TimeGrid;
+  dates: FoundDates;
+}
+
+const MIN_ROW_COUNT = 3;
+const MIN_START_COLUMN_COUNT = 4;
+const COLUMN_SAMPLE_ROW_COUNT = 90;
+
+/** Detects months printed in parallel: day numbers with a whole day's times on either side. */
+function isSideBySide({ rows, columns }: TimeGrid): boolean {
+  const [first = [], second = []] = rows.map((row) => row.cells);
+  const dayColumnIndexes = first.flatMap((cell, index) => {
+    const isDay = /^0?1(?!\d)/.test(cell) && /^0?2(?!\d)/.test(second[index] ?? '');
+    return isDay && !columns.some((column) => column.index === index) ? index : [];
+  });
+  return dayColumnIndexes.some((dayIndex) => {
+    const countBefore = columns.filter(({ index }) => index < dayIndex).length;
+    return Math.min(countBefore, columns.length - countBefore) >= PRAYERS.length;
+  });
+}
+
+/** Adds each sheet that continues `first` in the same layout, as with one sheet for each month. */
+function joinSheets(first: DatedGrid, others: readonly Sheet[], search: DateSearch): DatedGrid[] {
+  if (first.grid.rows.length >= 365 || first.dates.monthSource === 'user') return [first];
+  const getLayout = ({ columns }: TimeGrid): string => columns.map(({ index }) => index).join();
+  const parts = [first];
+  for (const sheet of others) {
+    const grid = readTimeGrid(sheet);
+    if (grid.rows.length < MIN_ROW_COUNT || getLayout(grid) !== getLayout(first.grid)) continue;
+    const dates = findDates(grid, search);
+    if (dates.monthSource === 'user' || dates.hasYear !== first.dates.hasYear) continue;
+    const coveredDays = new Set(parts.flatMap((part) => part.dates.days));
+    if (getShare(dates.days, (day) => coveredDays.has(day)) < 0.2) parts.push({ grid, dates });
+  }
+  return parts;
+}
+
+/** Whether the start columns are those of a table made for the site that `rows` are dated at. */
+function fitsSite(
+  { choices, order }: StartColumns,
+  columns: readonly ColumnProfile[],
+  rows: readonly DatedRow[],
+): boolean {
+  const found = omitNulls(Object.values(choices));
+  if (found.length < MIN_START_COLUMN_COUNT || !(choices.sunrise || choices.maghrib)) return false;
+  const getOffset = (column: ColumnProfile, prayer: Prayer): number =>
+    getMedian(listSunOffsets(column.index, prayer, rows));
+
+  // A column that is near a solar event yet failed as its start belongs to another place.
+  const unexplained = columns.filter(
+    (column) =>
+      !column.isRounded &&
+      column.hint !== 'congregation' &&
+      !found.some((choice) => choice.column === column),
+  );
+  const hasNearMiss = (['sunrise', 'dhuhr', 'maghrib'] as const).some(
+    (prayer) =>
+      !choices[prayer] &&
+      unexplained.some(
+        (column) =>
+          isOnPrayerSide(column, prayer, order) && Math.abs(getOffset(column, prayer)) < 45,
+      ),
+  );
+  // A table from further west is late at every prayer, by more than any publisher's margins.
+  const isAlwaysLate = (['sunrise', 'dhuhr', 'maghrib'] as const).every((prayer) => {
+    const choice = choices[prayer];
+    return !choice || getOffset(choice.column, prayer) > 9;
+  });
+  return !hasNearMiss && !isAlwaysLate;
+}
+
+function analyzeSheet(
+  sheet: Sheet,
+  otherSheets: readonly Sheet[],
+  search: DateSearch,
+  asrSchool: AsrSchool,
+): AnalysisResult {
+  const grid = readTimeGrid(sheet);
+  if (grid.rows.length < MIN_ROW_COUNT || grid.columns.length < MIN_START_COLUMN_COUNT) {
+    return createRefusal('noTimes');
+  }
+  if (grid.rows.length > MAX_ROW_COUNT) return createRefusal('tooManyRows');
+  if (isSideBySide(grid)) return createRefusal('sideBySide');
+
+  const dates = findDates(grid, search);
+  const parts = joinSheets({ grid, dates }, otherSheets, search);
+  const datedRows = attachDates(
+    parts.flatMap((part) => part.grid.rows),
+    parts.flatMap((part) => part.dates.days),
+    search.getSun,
+  );
+  const { rows, conflictingRows } = datedRows;
+  const spanDays = (rows.at(-1)?.day ?? 0) - (rows[0]?.day ?? 0);
+  if (spanDays >= MAX_ROW_COUNT) return createRefusal('tooManyRows');
+  if (conflictingRows.length > 0.2 * rows.length) return createRefusal('repeatedDates');
+
+  const ordinaryRows = rows.filter((row) => !row.sun.isExtreme);
+  const comparableRows = ordinaryRows.length >= MIN_ROW_COUNT ? ordinaryRows : rows;
+  const sampleRows = sampleEvenly(comparableRows, COLUMN_SAMPLE_ROW_COUNT);
+  const columns = grid.columns.map((column) => profileColumn(column, rows));
+  const starts = findStartColumns({ rows: sampleRows, columns, asrSchool });
+  if (!fitsSite(starts, columns, sampleRows)) return createRefusal('otherPlace');
+  // A table in winter time all year agrees with the zone for a third of its rows.
+  if (getShare(rows, (row) => row.clockShift === 0) < 0.25) return createRefusal('otherClock');
+
+  if (dates.startDayOptions) {
+    return {
+      status: 'needsStartDate',
+      options: dates.startDayOptions.map((day) => utcDateOf(day * DAY)),
+      bestOption: utcDateOf((dates.days[0] ?? 0) * DAY),
+    };
+  }
+  return {
+    ...datedRows,
+    status: 'analyzed',
+    hasYear: dates.hasYear,
+    monthSource: dates.monthSource,
+    columns,
+    choices: {
+      start: starts.choices,
+      congregation: findCongregationColumns(columns, starts, sampleRows),
+    },
+    sheetName: sheet.name,
+    hasUnreadSheets: parts.length <= otherSheets.length,
+  };
+}
+
+/** Finds the dates and columns of the first sheet that holds a timetable for `options.site`. */
+export function analyzeTimetable(sheets: readonly Sheet[], options: ImportOptions): AnalysisResult {
+  const { site, asrSchool, today, startDate, sheetName } = options;
+  const search = { getSun: createSunReference(site), today, startDate };
+  // A short sheet before the main one is a cover or an extract.
+  const maxRowCount = Math.max(...sheets.map((sheet) => sheet.rows.length));
+  const isShort = (sheet: Sheet): boolean => sheet.rows.length < maxRowCount / 2;
+  const candidates = sheets
+    .filter((sheet) => sheetName === undefined || sheet.name === sheetName)
+    .sort((a, b) => Number(isShort(a)) - Number(isShort(b)));
+
+  let refusal = createRefusal('noTimes');
+  for (const sheet of candidates) {
+    const otherSheets = sheets.filter((other) => other !== sheet);
+    const result = analyzeSheet(sheet, otherSheets, search, asrSchool);
+    if (result.status !== 'refused') return result;
+    if (refusal.reason === 'noTimes') refusal = result;
+  }
+  return refusal;
+}

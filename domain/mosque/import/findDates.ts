@@ -1,0 +1,108 @@
+import { type CivilDate, partsOf, utcDateOf, utcMidnight } from '../../time/civilDate';
+import { DAY } from '../../time/instant';
+import { findMinimum, getShare, getSteps, listIntegers, omitNulls } from '../statistics';
+import type { EpochDay, SunReference } from '../sunReference';
+import { type DateReading, findDayFields, readDateFields } from './dateFields';
+import { listImpliedDateReadings } from './impliedDates';
+import { measureSunDistance } from './sunDistance';
+import type { TimeGrid } from './timeGrid';
+import { type DateSources, listWrittenDateReadings } from './writtenDates';
+
+export interface DateSearch {
+  getSun: SunReference;
+  today: CivilDate;
+  /** The date of the first row, if the user was asked for it. */
+  startDate?: CivilDate;
+}
+
+export interface FoundDates extends DateReading {
+  /** Set if the user must choose the first row's date. `days` are then the best fit. */
+  startDayOptions?: readonly EpochDay[];
+}
+
+/** How much further from the sun than the best start date a reading may be, by its month's source. */
+const DISTANCE_TOLERANCES = { name: 15, number: 8, sun: 5 } as const;
+/** Two readings whose sun distances differ by less cannot be told apart. */
+const TIE_DISTANCE = 3;
+const COARSE_STEP_DAYS = 8;
+
+/** Returns each row's distance in days from the first, by its day number if it has one. */
+function getRowOffsets({ rows, fields }: DateSources): number[] {
+  const dayNumbers = findDayFields(fields).find(
+    ({ values }) => getShare(getSteps(omitNulls(values)), (step) => step === 1) > 0.7,
+  )?.values;
+  const offsets = [0];
+  for (let index = 1; index < rows.length; index++) {
+    const [previous, current, next] = dayNumbers?.slice(index - 1, index + 2) ?? [];
+    const isAscending = previous && current && previous < current && current < (next ?? Infinity);
+    offsets.push((offsets[index - 1] ?? 0) + (isAscending ? current - previous : 1));
+  }
+  return offsets;
+}
+
+function isSameReading(a: DateReading, b: DateReading): boolean {
+  return a.days.every((day, index) => day === b.days[index]);
+}
+
+/** Day numbers that reach no month's end could be any count of days. */
+function isMonthEnd(day: EpochDay | null): boolean {
+  return day !== null && /-01$|-02-29$/.test(utcDateOf((day + 1) * DAY));
+}
+
+export function findDates(grid: TimeGrid, { getSun, today, startDate }: DateSearch): FoundDates {
+  const sources: DateSources = {
+    rows: grid.rows,
+    fields: readDateFields(grid),
+    leapYear: Math.min(2096, Math.round(partsOf(today).year / 4) * 4),
+  };
+  const measureReading = ({ days }: DateReading): number =>
+    measureSunDistance(grid, (rowIndex) => days[rowIndex] ?? null, getSun);
+
+  const writtenReadings = listWrittenDateReadings(sources);
+  const fullDates = writtenReadings.filter((reading) => reading.monthSource === 'date');
+  const bestFullDates = findMinimum(fullDates, measureReading);
+  if (bestFullDates) return bestFullDates;
+
+  const rowOffsets = getRowOffsets(sources);
+  const measureStart = (startDay: EpochDay): number =>
+    measureSunDistance(grid, (rowIndex) => startDay + (rowOffsets[rowIndex] ?? 0), getSun);
+  const findBestStart = (centre: EpochDay, radius: number, step: number): EpochDay =>
+    findMinimum(listIntegers(centre - radius, centre + radius, step), measureStart) ?? centre;
+  // The search is centred so that the table's middle row lies within half a year of today.
+  const centreDay = utcMidnight(today) / DAY - Math.floor(grid.rows.length / 2);
+  const coarseStart = findBestStart(centreDay, 180, COARSE_STEP_DAYS);
+  const bestStart = findBestStart(coarseStart, COARSE_STEP_DAYS, 1);
+  const bestDistance = measureStart(bestStart);
+
+  function chooseReading(readings: readonly DateReading[]): DateReading | undefined {
+    for (const [monthSource, tolerance] of Object.entries(DISTANCE_TOLERANCES)) {
+      const [best, ...others] = readings
+        .filter((reading) => reading.monthSource === monthSource)
+        .filter((reading) => monthSource !== 'sun' || reading.days.some(isMonthEnd))
+        .map((reading) => ({ reading, distance: measureReading(reading) }))
+        .sort((a, b) => a.distance - b.distance);
+      if (!best || best.distance > bestDistance + tolerance) continue;
+      const isTied = others.some(
+        ({ reading, distance }) =>
+          distance < best.distance + TIE_DISTANCE && !isSameReading(reading, best.reading),
+      );
+      return isTied ? undefined : best.reading;
+    }
+    return undefined;
+  }
+
+  const reading = chooseReading(writtenReadings) ?? chooseReading(listImpliedDateReadings(sources));
+  if (reading) return reading;
+
+  const startDayOptions = listIntegers(bestStart - 15, bestStart + 15).filter(
+    (day) =>
+      Math.abs(day - bestStart) <= 2 || measureStart(day) <= bestDistance + DISTANCE_TOLERANCES.sun,
+  );
+  const chosenDay = startDayOptions.find((day) => startDate && day * DAY === utcMidnight(startDate));
+  return {
+    days: rowOffsets.map((offset) => (chosenDay ?? bestStart) + offset),
+    hasYear: true,
+    monthSource: 'user',
+    startDayOptions: chosenDay === undefined ? startDayOptions : undefined,
+  };
+}

@@ -1,0 +1,53 @@
+import { MINUTES_PER_HALF_DAY } from '../clockTime';
+import { listIntegers, sampleEvenly } from '../statistics';
+import type { EpochDay, SunReference, SunTimes } from '../sunReference';
+import type { TimeGrid } from './timeGrid';
+
+/** Minutes that publishers typically add to each event. */
+const TYPICAL_MARGINS = { sunrise: -1, noon: 2, shafiAsr: 1, hanafiAsr: 1, sunset: 3 } as const;
+type SolarEvent = keyof typeof TYPICAL_MARGINS;
+
+const SAMPLE_ROW_COUNT = 6;
+const MAX_CELL_DISTANCE = 20;
+/** Added where a cell fits only if the table's clock is an hour off the zone's. */
+const CLOCK_SHIFT_DISTANCE = 5;
+
+function measureCell(clockMinutes: number, sun: SunTimes, event: SolarEvent): number {
+  const expected = sun[event] + sun.utcOffset + TYPICAL_MARGINS[event];
+  const gap = Math.abs(clockMinutes - expected) % MINUTES_PER_HALF_DAY;
+  const distance = Math.min(gap, MINUTES_PER_HALF_DAY - gap);
+  return Math.min(distance, Math.abs(distance - 60) + CLOCK_SHIFT_DISTANCE, MAX_CELL_DISTANCE);
+}
+
+/**
+ * Measures how far `grid` is from the sun if `getDay` gives each row's date: the mean minutes from
+ * sunrise, noon, Asr and sunset to the nearest column, summed. The result is from 0 to 80.
+ */
+export function measureSunDistance(
+  { rows, columns }: TimeGrid,
+  getDay: (rowIndex: number) => EpochDay | null,
+  getSun: SunReference,
+): number {
+  const samples = sampleEvenly(listIntegers(0, rows.length - 1), SAMPLE_ROW_COUNT).flatMap(
+    (rowIndex) => {
+      const day = getDay(rowIndex);
+      return day === null ? [] : { times: rows[rowIndex]?.times ?? [], sun: getSun(day) };
+    },
+  );
+
+  function measureEvent(event: SolarEvent): number {
+    let nearest = MAX_CELL_DISTANCE;
+    for (const { index } of columns) {
+      let total = 0;
+      for (const { times, sun } of samples) {
+        const time = times[index] ?? null;
+        total += time === null ? MAX_CELL_DISTANCE : measureCell(time, sun, event);
+      }
+      if (total < nearest * samples.length) nearest = total / samples.length;
+    }
+    return nearest;
+  }
+
+  const asr = Math.min(measureEvent('shafiAsr'), measureEvent('hanafiAsr'));
+  return measureEvent('sunrise') + measureEvent('noon') + asr + measureEvent('sunset');
+}

@@ -1,0 +1,53 @@
+import { unzipSync, type UnzipFileInfo, zipSync } from 'fflate';
+import readXlsxFile from 'read-excel-file/universal';
+import {
+  createRefusal,
+  MAX_COLUMN_COUNT,
+  MAX_LINE_COUNT,
+  MAX_UNPACKED_BYTES,
+  type Refusal,
+  type Sheet,
+} from '@/domain/mosque/import/sheet';
+import { DAY, SECOND } from '@/domain/time/instant';
+
+/** Reads the sizes from the archive's directory, and inflates nothing. */
+function getUnpackedSize(bytes: Uint8Array): number {
+  let size = 0;
+  unzipSync(bytes, {
+    filter: ({ originalSize }) => {
+      size += originalSize;
+      return false;
+    },
+  });
+  return size;
+}
+
+function isCellDataPart({ name }: UnzipFileInfo): boolean {
+  return /^xl\/(?:_rels\/|worksheets\/)?[^/]+\.(?:xml|rels)$/.test(name) && !/calcChain/.test(name);
+}
+
+function formatCell(value: unknown): string {
+  // A time with no number format is a fraction of a day.
+  const isDayFraction = typeof value === 'number' && value > 0 && value < 1;
+  if (!isDayFraction && !(value instanceof Date)) return String(value ?? '');
+  const instant = isDayFraction ? value * DAY : Number(value);
+  const rounded = Math.round(instant / SECOND) * SECOND;
+  const [date = '', time = ''] = new Date(rounded).toJSON()?.split(/[T.]/) ?? [];
+  return rounded > DAY && rounded % DAY === 0 ? date : time;
+}
+
+/** Reads every sheet of an XLSX file that has cells. Rejects if the file is damaged. */
+export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[] | Refusal> {
+  if (getUnpackedSize(bytes) > MAX_UNPACKED_BYTES) return createRefusal('tooLarge');
+  // read-excel-file inflates a part of 512 KB or more in a Worker, which Hermes lacks, so it is
+  // given an archive with no compression. fflate never inflates past a part's declared size.
+  const parts = unzipSync(bytes, { filter: isCellDataPart });
+  const sheets = await readXlsxFile(zipSync(parts, { level: 0 }).buffer);
+  if (sheets.some(({ data }) => data.length > MAX_LINE_COUNT)) return createRefusal('tooManyRows');
+  return sheets
+    .filter(({ data }) => data.length > 0)
+    .map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.map((row) => row.slice(0, MAX_COLUMN_COUNT).map(formatCell)),
+    }));
+}
