@@ -1,6 +1,6 @@
 import { wrap } from '../range';
 import { addDays, type CivilDate, partsOf } from '../time/civilDate';
-import { findMinimum, listIntegers } from './statistics';
+import { findMinimum, listRange } from './statistics';
 import { EMPTY_DAY, ENCODED_DAY_LENGTH, type MosqueTable } from './table';
 
 export interface TableCoverage {
@@ -25,7 +25,7 @@ function moveToYear(date: CivilDate, year: number): CivilDate {
 /** For a repeating table, returns the period that holds `today`, or else the next one. */
 export function getTableCoverage(table: MosqueTable, today: CivilDate): TableCoverage {
   const dayCount = table.encodedDays.length / ENCODED_DAY_LENGTH;
-  const filledIndexes = listIntegers(0, dayCount - 1).filter(
+  const filledIndexes = listRange(0, dayCount - 1).filter(
     (index) => !table.encodedDays.startsWith(EMPTY_DAY, index * ENCODED_DAY_LENGTH),
   );
   if (!table.repeatsYearly) {

@@ -1,5 +1,7 @@
-import type { Adjustments } from '../prayer/adjustments';
-import type { CalculationSettings } from '../prayer/conventions';
+import { type Adjustments, NO_ADJUSTMENTS } from '../prayer/adjustments';
+import type { AsrSchool, CalculationSettings } from '../prayer/conventions';
+import type { MethodId } from '../prayer/methods';
+import type { Prayer } from '../prayer/prayers';
 import type { CivilDate } from '../time/civilDate';
 import type { MosqueTable } from './table';
 
@@ -7,9 +9,13 @@ import type { MosqueTable } from './table';
 export interface MosqueMatch {
   kind: 'match';
   matchedOn: CivilDate;
-  settings: CalculationSettings;
-  /** Minutes added to each time of `settings`. */
-  offsets: Adjustments;
+  settings: CalculationSettings & { method: MethodId; asrSchool: AsrSchool };
+  /** The latitude whose times the mosque keeps, if it is not the Place's own. */
+  latitude: number | null;
+  /** Minutes added to each time of `settings`. Null for a time that was not fitted. */
+  offsets: Record<Prayer, number | null>;
+  /** If true, Isha's offset is added to the mosque's Maghrib. */
+  ishaFollowsMaghrib: boolean;
 }
 
 export type MosqueTimes = MosqueMatch | MosqueTable;
@@ -21,4 +27,12 @@ export interface Mosque {
   times: MosqueTimes;
   /** The Place's adjustments from before it followed a mosque, which removal restores. */
   suspendedAdjustments: Adjustments;
+}
+
+export function createMosque(
+  times: MosqueTimes,
+  name = '',
+  suspendedAdjustments = NO_ADJUSTMENTS,
+): Mosque {
+  return { name, times, suspendedAdjustments };
 }

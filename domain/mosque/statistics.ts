@@ -3,9 +3,13 @@ export function getShare<Item>(items: readonly Item[], predicate: (item: Item) =
   return items.length === 0 ? 0 : items.filter(predicate).length / items.length;
 }
 
-/** Returns 0 if `values` is empty. */
+/** `fraction` is from 0 up to 1, exclusive. Returns 0 if `values` is empty. */
+export function getPercentile(values: readonly number[], fraction: number): number {
+  return [...values].sort((a, b) => a - b)[Math.floor(values.length * fraction)] ?? 0;
+}
+
 export function getMedian(values: readonly number[]): number {
-  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
+  return getPercentile(values, 0.5);
 }
 
 /** Returns the first item with the lowest cost. */
@@ -30,7 +34,7 @@ export function getSteps(values: readonly number[]): number[] {
 }
 
 /** Returns `min`, `min + step` and so on, up to `max`. */
-export function listIntegers(min: number, max: number, step = 1): number[] {
+export function listRange(min: number, max: number, step = 1): number[] {
   const length = Math.floor((max - min) / step) + 1;
   return Array.from({ length }, (_, index) => min + index * step);
 }

@@ -1,18 +1,19 @@
 import type { Site } from '../../prayer/calculator';
 import type { AsrSchool } from '../../prayer/conventions';
-import { type Prayer, PRAYERS } from '../../prayer/prayers';
+import { PRAYERS } from '../../prayer/prayers';
 import { type CivilDate, utcDateOf } from '../../time/civilDate';
 import { DAY } from '../../time/instant';
-import { getMedian, getShare, omitNulls, sampleEvenly } from '../statistics';
+import { getShare, sampleEvenly } from '../statistics';
 import { createSunReference } from '../sunReference';
 import type { TableDay } from '../table';
-import { type ColumnProfile, isOnPrayerSide, listSunOffsets, profileColumn } from './columnProfile';
+import { type ColumnProfile, profileColumn } from './columnProfile';
 import { findCongregationColumns } from './congregationColumns';
 import type { DateReading } from './dateFields';
 import { attachDates, type DatedRow, type DatedRows } from './datedRows';
 import { type DateSearch, findDates, type FoundDates } from './findDates';
 import { createRefusal, MAX_ROW_COUNT, type Refusal, type Sheet } from './sheet';
-import { type ColumnChoice, findStartColumns, type StartColumns } from './startColumns';
+import { judgeSiteFit, MIN_START_COLUMN_COUNT, type SiteFit } from './siteFit';
+import { type ColumnChoice, findStartColumns } from './startColumns';
 import { readTimeGrid, type TimeGrid } from './timeGrid';
 
 export interface ImportOptions {
@@ -37,6 +38,7 @@ export interface Analysis extends DatedRows, Omit<DateReading, 'days'> {
   status: 'analyzed';
   columns: ColumnProfile[];
   choices: TableDay<ColumnChoice>;
+  siteFit: SiteFit;
   sheetName: string;
   hasUnreadSheets: boolean;
 }
@@ -49,7 +51,6 @@ interface DatedGrid {
 }
 
 const MIN_ROW_COUNT = 3;
-const MIN_START_COLUMN_COUNT = 4;
 const COLUMN_SAMPLE_ROW_COUNT = 90;
 
 /** Detects months printed in parallel: day numbers with a whole day's times on either side. */
@@ -79,40 +80,6 @@ function joinSheets(first: DatedGrid, others: readonly Sheet[], search: DateSear
     if (getShare(dates.days, (day) => coveredDays.has(day)) < 0.2) parts.push({ grid, dates });
   }
   return parts;
-}
-
-/** Whether the start columns are those of a table made for the site that `rows` are dated at. */
-function fitsSite(
-  { choices, order }: StartColumns,
-  columns: readonly ColumnProfile[],
-  rows: readonly DatedRow[],
-): boolean {
-  const found = omitNulls(Object.values(choices));
-  if (found.length < MIN_START_COLUMN_COUNT || !(choices.sunrise || choices.maghrib)) return false;
-  const getOffset = (column: ColumnProfile, prayer: Prayer): number =>
-    getMedian(listSunOffsets(column.index, prayer, rows));
-
-  // A column that is near a solar event yet failed as its start belongs to another place.
-  const unexplained = columns.filter(
-    (column) =>
-      !column.isRounded &&
-      column.hint !== 'congregation' &&
-      !found.some((choice) => choice.column === column),
-  );
-  const hasNearMiss = (['sunrise', 'dhuhr', 'maghrib'] as const).some(
-    (prayer) =>
-      !choices[prayer] &&
-      unexplained.some(
-        (column) =>
-          isOnPrayerSide(column, prayer, order) && Math.abs(getOffset(column, prayer)) < 45,
-      ),
-  );
-  // A table from further west is late at every prayer, by more than any publisher's margins.
-  const isAlwaysLate = (['sunrise', 'dhuhr', 'maghrib'] as const).every((prayer) => {
-    const choice = choices[prayer];
-    return !choice || getOffset(choice.column, prayer) > 9;
-  });
-  return !hasNearMiss && !isAlwaysLate;
 }
 
 function analyzeSheet(
@@ -145,7 +112,10 @@ function analyzeSheet(
   const sampleRows = sampleEvenly(comparableRows, COLUMN_SAMPLE_ROW_COUNT);
   const columns = grid.columns.map((column) => profileColumn(column, rows));
   const starts = findStartColumns({ rows: sampleRows, columns, asrSchool });
-  if (!fitsSite(starts, columns, sampleRows)) return createRefusal('otherPlace');
+  const congregation = findCongregationColumns(columns, starts, sampleRows);
+  const choices = { start: starts.choices, congregation };
+  const siteFit = judgeSiteFit(choices, columns, sampleRows);
+  if (siteFit === 'otherPlace') return createRefusal('otherPlace');
   // A table in winter time all year agrees with the zone for a third of its rows.
   if (getShare(rows, (row) => row.clockShift === 0) < 0.25) return createRefusal('otherClock');
 
@@ -162,10 +132,8 @@ function analyzeSheet(
     hasYear: dates.hasYear,
     monthSource: dates.monthSource,
     columns,
-    choices: {
-      start: starts.choices,
-      congregation: findCongregationColumns(columns, starts, sampleRows),
-    },
+    choices,
+    siteFit,
     sheetName: sheet.name,
     hasUnreadSheets: parts.length <= otherSheets.length,
   };

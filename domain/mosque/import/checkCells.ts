@@ -1,6 +1,7 @@
 import { byPrayer, type Prayer, PRAYERS } from '../../prayer/prayers';
+import { isPlausibleCongregation, isPlausibleStart } from '../plausibility';
 import { getMedian } from '../statistics';
-import { type EpochDay, getSolarEvent, isPlausibleCongregation, isPlausibleStart } from '../sunReference';
+import { type EpochDay, getSolarEvent } from '../sunReference';
 import type { TableDay, TimeRole } from '../table';
 import type { ColumnProfile } from './columnProfile';
 import { isSparse } from './congregationColumns';
@@ -56,9 +57,13 @@ function isOutlier(point: Point, index: number, points: readonly Point[]): boole
   return Math.abs(point.sunOffset - median) > MAX_DEVIATION_MINUTES;
 }
 
-function readStarts(checkedRows: readonly CheckedRow[], prayer: Prayer, column: ColumnProfile): void {
+function readStarts(
+  checkedRows: readonly CheckedRow[],
+  prayer: Prayer,
+  column: ColumnProfile,
+): void {
   // The user may choose a fixed time as the start, such as a Dhuhr at 13:00 all year.
-  const isPlausible = column.isRounded && prayer !== 'sunrise' ? isPlausibleCongregation : isPlausibleStart;
+  const isPlausible = column.isRounded ? isPlausibleCongregation : isPlausibleStart;
   const points: Point[] = [];
   for (const checkedRow of checkedRows) {
     const { day, sun } = checkedRow.row;

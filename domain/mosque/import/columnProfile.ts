@@ -18,7 +18,7 @@ export interface ColumnProfile extends TimeColumn {
 
 /** Where a day's columns lie. A 12-hour 7:10 is sunrise on one side of noon, Maghrib on the other. */
 export interface ColumnOrder {
-  noonIndex: number | null;
+  noonIndex: number;
   /** 1 if Fajr comes first, -1 if Isha does. */
   direction: number;
 }
@@ -39,7 +39,7 @@ export function isMorningPrayer(prayer: Prayer): boolean {
 }
 
 export function isOnPrayerSide(column: TimeColumn, prayer: Prayer, order: ColumnOrder): boolean {
-  if (order.noonIndex === null || prayer === 'dhuhr') return true;
+  if (prayer === 'dhuhr') return true;
   const isBeforeNoon = (column.index - order.noonIndex) * order.direction < 0;
   return isBeforeNoon === isMorningPrayer(prayer);
 }

@@ -1,6 +1,6 @@
 import { byPrayer, type Prayer } from '../../prayer/prayers';
 import { findMinimum, getMedian, getShare } from '../statistics';
-import { isPlausibleCongregation } from '../sunReference';
+import { isPlausibleCongregation } from '../plausibility';
 import {
   type ColumnProfile,
   isConstant,

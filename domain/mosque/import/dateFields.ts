@@ -1,7 +1,7 @@
 import type { Range } from '../../range';
 import { partsOf, utcDateOf } from '../../time/civilDate';
 import { DAY } from '../../time/instant';
-import { getShare, listIntegers } from '../statistics';
+import { getShare, listRange } from '../statistics';
 import type { EpochDay } from '../sunReference';
 import type { TimeGrid } from './timeGrid';
 import { createMonthFinder } from './vocabulary';
@@ -52,13 +52,13 @@ function parseNumbers(cell: string): number[] {
 export function readDateFields({ rows, columns }: TimeGrid): DateField[] {
   const findMonths = createMonthFinder();
   const columnCount = Math.max(...rows.map((row) => row.cells.length));
-  return listIntegers(0, columnCount - 1)
+  return listRange(0, columnCount - 1)
     .filter((columnIndex) => !columns.some(({ index }) => index === columnIndex))
     .flatMap((columnIndex) => {
       const cells = rows.map((row) => row.cells[columnIndex] ?? '');
       const numbers = cells.map(parseNumbers);
       const positionCount = Math.max(...numbers.map((cellNumbers) => cellNumbers.length));
-      const numberFields = listIntegers(0, positionCount - 1).map((position) => ({
+      const numberFields = listRange(0, positionCount - 1).map((position) => ({
         columnIndex,
         isMonthName: false,
         values: numbers.map((cellNumbers) => cellNumbers[position] ?? null),

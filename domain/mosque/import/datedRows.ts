@@ -1,12 +1,7 @@
 import type { Prayer } from '../../prayer/prayers';
+import { isPlausibleStart } from '../plausibility';
 import { findMinimum } from '../statistics';
-import {
-  type EpochDay,
-  isPlausibleStart,
-  type SunReference,
-  type SunTimes,
-  toUtcMinutes,
-} from '../sunReference';
+import { type EpochDay, type SunReference, type SunTimes, toUtcMinutes } from '../sunReference';
 import type { GridRow } from './timeGrid';
 
 export interface DatedRow extends GridRow {

@@ -1,6 +1,6 @@
 import { type CivilDate, partsOf, utcDateOf, utcMidnight } from '../../time/civilDate';
 import { DAY } from '../../time/instant';
-import { findMinimum, getShare, getSteps, listIntegers, omitNulls } from '../statistics';
+import { findMinimum, getShare, getSteps, listRange, omitNulls } from '../statistics';
 import type { EpochDay, SunReference } from '../sunReference';
 import { type DateReading, findDayFields, readDateFields } from './dateFields';
 import { listImpliedDateReadings } from './impliedDates';
@@ -67,7 +67,7 @@ export function findDates(grid: TimeGrid, { getSun, today, startDate }: DateSear
   const measureStart = (startDay: EpochDay): number =>
     measureSunDistance(grid, (rowIndex) => startDay + (rowOffsets[rowIndex] ?? 0), getSun);
   const findBestStart = (centre: EpochDay, radius: number, step: number): EpochDay =>
-    findMinimum(listIntegers(centre - radius, centre + radius, step), measureStart) ?? centre;
+    findMinimum(listRange(centre - radius, centre + radius, step), measureStart) ?? centre;
   // The search is centred so that the table's middle row lies within half a year of today.
   const centreDay = utcMidnight(today) / DAY - Math.floor(grid.rows.length / 2);
   const coarseStart = findBestStart(centreDay, 180, COARSE_STEP_DAYS);
@@ -94,11 +94,13 @@ export function findDates(grid: TimeGrid, { getSun, today, startDate }: DateSear
   const reading = chooseReading(writtenReadings) ?? chooseReading(listImpliedDateReadings(sources));
   if (reading) return reading;
 
-  const startDayOptions = listIntegers(bestStart - 15, bestStart + 15).filter(
+  const startDayOptions = listRange(bestStart - 15, bestStart + 15).filter(
     (day) =>
       Math.abs(day - bestStart) <= 2 || measureStart(day) <= bestDistance + DISTANCE_TOLERANCES.sun,
   );
-  const chosenDay = startDayOptions.find((day) => startDate && day * DAY === utcMidnight(startDate));
+  const chosenDay = startDayOptions.find(
+    (day) => startDate && day * DAY === utcMidnight(startDate),
+  );
   return {
     days: rowOffsets.map((offset) => (chosenDay ?? bestStart) + offset),
     hasYear: true,

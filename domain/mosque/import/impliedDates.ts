@@ -1,10 +1,10 @@
 import { wrap } from '../../range';
-import { listIntegers } from '../statistics';
+import { listRange } from '../statistics';
 import { type DateField, type DateReading, findDayFields, toEpochDay } from './dateFields';
 import { createMonthFinder, mentionsRamadan } from './vocabulary';
 import { combineDates, type DateSources, isDateSequence } from './writtenDates';
 
-const MONTHS = listIntegers(1, 12);
+const MONTHS = listRange(1, 12);
 
 /** Returns the month that each row's headings name, or failing that its cells. */
 function readNamedMonths({ rows, fields }: DateSources): (number | undefined)[] {
@@ -57,7 +57,7 @@ function listDayNumberReadings(sources: DateSources, dayField: DateField): DateR
 function listWholeYearReadings({ rows, leapYear }: DateSources): DateReading[] {
   const firstDay = toEpochDay(leapYear, 1, 1) ?? 0;
   const leapDay = toEpochDay(leapYear, 2, 29);
-  const days = listIntegers(firstDay, firstDay + 365).filter(
+  const days = listRange(firstDay, firstDay + 365).filter(
     (day) => day !== leapDay || rows.length === 366,
   );
   return days.length === rows.length ? [{ days, hasYear: false, monthSource: 'sun' }] : [];

@@ -2,7 +2,7 @@ import { byPrayer, type Prayer, PRAYERS } from '../../prayer/prayers';
 import { type CivilDate, utcDateOf } from '../../time/civilDate';
 import { DAY } from '../../time/instant';
 import { getTableCoverage, type TableCoverage } from '../coverage';
-import { getShare, listIntegers } from '../statistics';
+import { listRange } from '../statistics';
 import type { EpochDay } from '../sunReference';
 import {
   EMPTY_DAY,
@@ -93,7 +93,7 @@ function buildTable(checkedRows: readonly CheckedRow[], repeatsYearly: boolean):
       : EMPTY_DAY;
   }
 
-  const encodedDays = listIntegers(firstDay, lastDay).map(encodeDay).join('');
+  const encodedDays = listRange(firstDay, lastDay).map(encodeDay).join('');
   return { kind: 'table', firstDate: toDate(firstDay), repeatsYearly, encodedDays };
 }
 
@@ -104,7 +104,12 @@ function listDoubtfulCells(
 ): DoubtfulCell[] {
   const rows = [...misdatedRows, ...conflictingRows].map(
     ({ sheetName, rowNumber, cells }): DoubtfulCell => {
-      return { sheetName, rowNumber, text: cells.filter(Boolean).slice(0, 3).join(' '), fault: 'date' };
+      return {
+        sheetName,
+        rowNumber,
+        text: cells.filter(Boolean).slice(0, 3).join(' '),
+        fault: 'date',
+      };
     },
   );
   const cells = checkedRows.flatMap(({ row, faults }) =>
@@ -121,15 +126,8 @@ function listDoubtfulCells(
   return [...rows, ...cellsByRole];
 }
 
-/** Margins only lengthen the day, so a shorter one is another town's. */
-function isDayShorterThanSun({ row: { sun }, times: { start } }: CheckedRow): boolean {
-  if (sun.isExtreme) return false;
-  return (start.maghrib ?? Infinity) < sun.sunset - 2.5 || (start.sunrise ?? -Infinity) > sun.sunrise + 3;
-}
-
 function listTableWarnings(
   analysis: Analysis,
-  checkedRows: readonly CheckedRow[],
   coverage: TableCoverage,
   today: CivilDate,
 ): ImportWarning[] {
@@ -138,7 +136,7 @@ function listTableWarnings(
   const { missingDayCount } = coverage;
   const warnings: ImportWarning[] = [];
   if (coverage.lastDate < today) warnings.push({ kind: 'ended' });
-  if (getShare(checkedRows, isDayShorterThanSun) > 0.15) warnings.push({ kind: 'nearbyPlace' });
+  if (analysis.siteFit === 'nearbyPlace') warnings.push({ kind: 'nearbyPlace' });
   if (monthSource === 'sun') warnings.push({ kind: 'datesFromSun' });
   if (hasUnreadSheets) warnings.push({ kind: 'otherSheets', sheetName });
   if (shiftedDayCount > (hasYear ? 0 : MAX_DST_DRIFT_DAYS)) {
@@ -187,7 +185,7 @@ export function buildPreview(
     coverage,
     columns,
     questions,
-    warnings: [...listTableWarnings(analysis, checkedRows, coverage, today), ...columnWarnings],
+    warnings: [...listTableWarnings(analysis, coverage, today), ...columnWarnings],
     doubtfulCells: listDoubtfulCells(analysis, checkedRows, columns),
   };
 }

@@ -1,7 +1,7 @@
 import type { AsrSchool } from '../../prayer/conventions';
 import { byPrayer, type Prayer, PRAYERS } from '../../prayer/prayers';
 import { findMinimum, getMedian, getShare } from '../statistics';
-import { isPlausibleStart } from '../sunReference';
+import { followsSun, isPlausibleStart } from '../plausibility';
 import {
   type ColumnOrder,
   type ColumnProfile,
@@ -38,12 +38,17 @@ const MIN_PLAUSIBLE_TWILIGHT_SHARE = 0.6;
 /** The most minutes by which Imsak precedes Fajr, the zenith Dhuhr, and sunset Maghrib. */
 const MAX_PRECURSOR_MINUTES: Partial<Record<Prayer, number>> = { fajr: 15, dhuhr: 15, maghrib: 35 };
 
-function isStartCandidate(column: ColumnProfile, prayer: Prayer, { rows }: Table): boolean {
+function isStartCandidate(
+  column: ColumnProfile,
+  prayer: Prayer,
+  { rows }: Table,
+  isPlausible = followsSun,
+): boolean {
   if (column.hint === 'congregation' || column.hint === 'friday') return false;
   if (column.fillShare < 0.5 || (column.isAfternoon && isMorningPrayer(prayer))) return false;
   const filledRows = rows.filter((row) => row.times[column.index] !== null);
   const plausibleShare = getShare(filledRows, (row) =>
-    isPlausibleStart(readUtcMinutes(row, column.index, prayer) ?? 0, prayer, row.sun),
+    isPlausible(readUtcMinutes(row, column.index, prayer) ?? 0, prayer, row.sun),
   );
   const isTwilight = prayer === 'fajr' || prayer === 'isha';
   if (plausibleShare < (isTwilight ? MIN_PLAUSIBLE_TWILIGHT_SHARE : MIN_PLAUSIBLE_SHARE)) {
@@ -61,7 +66,11 @@ function followsByFixedDelay(start: ColumnProfile, column: ColumnProfile, table:
 }
 
 /** Whether a column other than `excluded` could be the congregation that follows `start`. */
-function hasCongregationAfter(start: ColumnProfile, table: Table, excluded?: ColumnProfile): boolean {
+function hasCongregationAfter(
+  start: ColumnProfile,
+  table: Table,
+  excluded?: ColumnProfile,
+): boolean {
   return table.columns.some((column) => {
     if (column === start || column === excluded) return false;
     const delay = getMedian(listGaps(start, column, table.rows));
@@ -118,8 +127,7 @@ function chooseStart(
   return { column: earlier, alternative: later, isAmbiguous: true };
 }
 
-/** Finds each prayer's start column by comparing every column with the sun. */
-export function findStartColumns(table: Table): StartColumns {
+function findColumnsBySun(table: Table): StartColumns {
   const candidates = byPrayer((prayer) =>
     table.columns.filter((column) => isStartCandidate(column, prayer, table)),
   );
@@ -128,7 +136,8 @@ export function findStartColumns(table: Table): StartColumns {
   const countFound = (order: ColumnOrder): number =>
     PRAYERS.filter((prayer) => listOnSide(prayer, order).length > 0).length;
 
-  const noonIndex = candidates.dhuhr[0]?.index ?? null;
+  // A table with no Dhuhr has its noon after Fajr and sunrise.
+  const noonIndex = candidates.dhuhr[0]?.index ?? (table.columns[1]?.index ?? 0) + 0.5;
   const forward = { noonIndex, direction: 1 };
   const backward = { noonIndex, direction: -1 };
   const order = countFound(backward) > countFound(forward) ? backward : forward;
@@ -145,4 +154,24 @@ export function findStartColumns(table: Table): StartColumns {
     return chooseStart(prayer, available, table, listsCongregations);
   });
   return { choices, order };
+}
+
+/** Reads six columns in the day's order. Returns null unless each is near its prayer. */
+function findColumnsByOrder(table: Table): StartColumns | null {
+  const columns = table.columns.filter(
+    (column) => !column.isRounded && column.hint !== 'congregation',
+  );
+  if (columns.length !== PRAYERS.length) return null;
+  const choices = byPrayer((prayer, index) => {
+    const column = columns[index];
+    return column && isStartCandidate(column, prayer, table, isPlausibleStart) ? { column } : null;
+  });
+  if (!choices.dhuhr || Object.values(choices).includes(null)) return null;
+  return { choices, order: { noonIndex: choices.dhuhr.column.index, direction: 1 } };
+}
+
+/** Compares every column with the sun, except where mosques do not keep to the sun. */
+export function findStartColumns(table: Table): StartColumns {
+  const isExtreme = table.rows.some((row) => row.sun.isExtreme);
+  return (isExtreme ? findColumnsByOrder(table) : null) ?? findColumnsBySun(table);
 }

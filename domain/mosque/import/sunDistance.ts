@@ -1,10 +1,13 @@
 import { MINUTES_PER_HALF_DAY } from '../clockTime';
-import { listIntegers, sampleEvenly } from '../statistics';
+import { listRange, sampleEvenly } from '../statistics';
 import type { EpochDay, SunReference, SunTimes } from '../sunReference';
 import type { TimeGrid } from './timeGrid';
 
-/** Minutes that publishers typically add to each event. */
-const TYPICAL_MARGINS = { sunrise: -1, noon: 2, shafiAsr: 1, hanafiAsr: 1, sunset: 3 } as const;
+/** Publishers' margins lie within MARGIN_SPREAD minutes of these. */
+const TYPICAL_MARGINS = { sunrise: -3, noon: 3, shafiAsr: 2, hanafiAsr: 2, sunset: 4 } as const;
+const MARGIN_SPREAD = 4;
+/** The weight of a minute that a margin can explain. */
+const MARGIN_WEIGHT = 0.25;
 type SolarEvent = keyof typeof TYPICAL_MARGINS;
 
 const SAMPLE_ROW_COUNT = 6;
@@ -15,8 +18,10 @@ const CLOCK_SHIFT_DISTANCE = 5;
 function measureCell(clockMinutes: number, sun: SunTimes, event: SolarEvent): number {
   const expected = sun[event] + sun.utcOffset + TYPICAL_MARGINS[event];
   const gap = Math.abs(clockMinutes - expected) % MINUTES_PER_HALF_DAY;
-  const distance = Math.min(gap, MINUTES_PER_HALF_DAY - gap);
-  return Math.min(distance, Math.abs(distance - 60) + CLOCK_SHIFT_DISTANCE, MAX_CELL_DISTANCE);
+  const minutes = Math.min(gap, MINUTES_PER_HALF_DAY - gap);
+  const distance = Math.min(minutes, Math.abs(minutes - 60) + CLOCK_SHIFT_DISTANCE);
+  const discount = (1 - MARGIN_WEIGHT) * Math.min(distance, MARGIN_SPREAD);
+  return Math.min(distance - discount, MAX_CELL_DISTANCE);
 }
 
 /**
@@ -28,7 +33,7 @@ export function measureSunDistance(
   getDay: (rowIndex: number) => EpochDay | null,
   getSun: SunReference,
 ): number {
-  const samples = sampleEvenly(listIntegers(0, rows.length - 1), SAMPLE_ROW_COUNT).flatMap(
+  const samples = sampleEvenly(listRange(0, rows.length - 1), SAMPLE_ROW_COUNT).flatMap(
     (rowIndex) => {
       const day = getDay(rowIndex);
       return day === null ? [] : { times: rows[rowIndex]?.times ?? [], sun: getSun(day) };

@@ -1,6 +1,6 @@
 import { memoize } from '../../memoize';
 import { expandCompactTime, parseClockTime } from '../clockTime';
-import { getShare, getSteps, listIntegers } from '../statistics';
+import { getShare, getSteps, listRange } from '../statistics';
 import { isDittoMark, normalizeCell } from './cellText';
 import type { Sheet } from './sheet';
 
@@ -54,7 +54,7 @@ function findTimeColumnIndexes(lines: readonly Line[], parseTime: TimeParser): n
   const columnCount = Math.max(0, ...timeLines.map((line) => line.length));
   let hasNumberColumn = false;
   const indexes: number[] = [];
-  for (const index of listIntegers(0, columnCount - 1)) {
+  for (const index of listRange(0, columnCount - 1)) {
     const cells = timeLines.map((line) => line[index] ?? '');
     const isDate = !hasNumberColumn && isDottedDateColumn(cells);
     // A date with a time of 00:00, and a column of unused 00:00 cells, hold no times.

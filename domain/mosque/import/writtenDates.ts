@@ -54,7 +54,11 @@ function readHeadingYears(rows: readonly GridRow[], months: Values): Values | nu
 }
 
 /** Reads a four-digit year from any column, or a two-digit year from the day's own cell. */
-function readYears(fields: readonly DateField[], dayField: DateField, months: Values): Values | null {
+function readYears(
+  fields: readonly DateField[],
+  dayField: DateField,
+  months: Values,
+): Values | null {
   const isBesideDay = (field: DateField): boolean => field.columnIndex === dayField.columnIndex;
   const longYearFields = filterFieldsByRange(fields, YEAR_RANGE);
   const longYearField = longYearFields.find(isBesideDay) ?? longYearFields[0];
@@ -85,13 +89,20 @@ export function combineDates(
   return { days, hasYear: years !== null };
 }
 
+function areValidDates(days: readonly (EpochDay | null)[]): boolean {
+  return getShare(days, (day) => day !== null) >= 0.8;
+}
+
 /** Whether nearly all of `days` exist and follow one another, in either direction. */
-export function isDateSequence(days: readonly (EpochDay | null)[], isAnyOrder = false): boolean {
-  const validDays = omitNulls(days);
-  if (validDays.length < 0.8 * days.length) return false;
-  const sequence = isAnyOrder ? [...new Set(validDays)].sort((a, b) => a - b) : validDays;
+export function isDateSequence(days: readonly (EpochDay | null)[]): boolean {
   const isNextDay = (step: number): boolean => step !== 0 && Math.abs(step) <= MAX_STEP_DAYS;
-  return getShare(getSteps(sequence), isNextDay) >= 0.7;
+  return areValidDates(days) && getShare(getSteps(omitNulls(days)), isNextDay) >= 0.7;
+}
+
+/** The range holds lunar and solar Hijri years. */
+function hasHijriYear({ fields }: DateSources, dayField: DateField): boolean {
+  const cellFields = fields.filter((field) => field.columnIndex === dayField.columnIndex);
+  return filterFieldsByRange(cellFields, { min: 1300, max: 1600 }).length > 0;
 }
 
 /** Lists each pairing of a day field and a month field whose dates run on. */
@@ -102,17 +113,12 @@ export function listWrittenDateReadings(sources: DateSources): DateReading[] {
       if (monthField === dayField) return [];
       const dates = combineDates(sources, dayField, monthField.values);
       const isOneCell = monthField.columnIndex === dayField.columnIndex;
-      if (!isDateSequence(dates.days, isOneCell)) return [];
+      // A whole date in one cell needs no neighbours, so such rows may come in any order.
+      if (!(isOneCell ? areValidDates(dates.days) : isDateSequence(dates.days))) return [];
       if (isOneCell && (monthField.isMonthName || !hasHijriYear(sources, dayField))) {
         return [{ ...dates, monthSource: 'date' }];
       }
       return [{ ...dates, monthSource: monthField.isMonthName ? 'name' : 'number' }];
     }),
   );
-}
-
-/** The range holds lunar and solar Hijri years. */
-function hasHijriYear({ fields }: DateSources, dayField: DateField): boolean {
-  const cellFields = fields.filter((field) => field.columnIndex === dayField.columnIndex);
-  return filterFieldsByRange(cellFields, { min: 1300, max: 1600 }).length > 0;
 }
