@@ -1,4 +1,4 @@
-import { unzipSync, type UnzipFileInfo, zipSync } from 'fflate';
+import { strFromU8, unzipSync, type UnzipFileInfo, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import {
   createRefusal,
@@ -9,6 +9,9 @@ import {
   type Sheet,
 } from '@/domain/mosque/import/sheet';
 import { DAY, SECOND } from '@/domain/time/instant';
+
+/** A cell that has content, and three letters or four digits in its address. */
+const LONG_CELL_REFERENCE = / r="(?=[A-Z]{3}|[A-Z]+\d{4})([A-Z]+)(\d+)"(?:[^>]*[^/>])?>/g;
 
 /** Reads the sizes from the archive's directory, and inflates nothing. */
 function getUnpackedSize(bytes: Uint8Array): number {
@@ -24,6 +27,14 @@ function getUnpackedSize(bytes: Uint8Array): number {
 
 function isCellDataPart({ name }: UnzipFileInfo): boolean {
   return /^xl\/(?:_rels\/|worksheets\/)?[^/]+\.(?:xml|rels)$/.test(name) && !/calcChain/.test(name);
+}
+
+/** read-excel-file pads every row up to the last cell, which can exhaust memory. */
+function hasDistantCell(part: Uint8Array): boolean {
+  for (const [, column = '', row] of strFromU8(part, true).matchAll(LONG_CELL_REFERENCE)) {
+    if (column.length > 2 || Number(row) > MAX_LINE_COUNT) return true;
+  }
+  return false;
 }
 
 function formatCell(value: unknown): string {
@@ -42,8 +53,8 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[] | Refusal
   // read-excel-file inflates a part of 512 KB or more in a Worker, which Hermes lacks, so it is
   // given an archive with no compression. fflate never inflates past a part's declared size.
   const parts = unzipSync(bytes, { filter: isCellDataPart });
+  if (Object.values(parts).some(hasDistantCell)) return createRefusal('tooManyRows');
   const sheets = await readXlsxFile(zipSync(parts, { level: 0 }).buffer);
-  if (sheets.some(({ data }) => data.length > MAX_LINE_COUNT)) return createRefusal('tooManyRows');
   return sheets
     .filter(({ data }) => data.length > 0)
     .map(({ sheet, data }) => ({

@@ -1,5 +1,5 @@
 import type { Prayer } from '../../prayer/prayers';
-import { isPlausibleStart } from '../plausibility';
+import { followsSun } from '../plausibility';
 import { findMinimum } from '../statistics';
 import { type EpochDay, type SunReference, type SunTimes, toUtcMinutes } from '../sunReference';
 import type { GridRow } from './timeGrid';
@@ -23,7 +23,8 @@ export interface DatedRows {
 const CLOCK_SHIFTS = [0, 60, -60];
 /** The prayers whose start lies within minutes of a solar event. */
 const SOLAR_PRAYERS = ['sunrise', 'dhuhr', 'asr', 'maghrib'] as const;
-const MAX_GAP_DAYS = 31;
+/** A date this far from every other has the wrong year. */
+const MAX_GAP_DAYS = 200;
 
 /** Returns the cell as a time of `prayer`, in minutes from UTC midnight. */
 export function readUtcMinutes(row: DatedRow, columnIndex: number, prayer: Prayer): number | null {
@@ -36,7 +37,7 @@ function findClockShift(row: GridRow, sun: SunTimes, previousShift: number): num
   const times = row.times.filter((time) => typeof time === 'number');
   const countEvents = (shift: number): number =>
     SOLAR_PRAYERS.filter((prayer) =>
-      times.some((time) => isPlausibleStart(toUtcMinutes(time - shift, prayer, sun), prayer, sun)),
+      times.some((time) => followsSun(toUtcMinutes(time - shift, prayer, sun), prayer, sun)),
     ).length;
   if (countEvents(0) === SOLAR_PRAYERS.length) return 0;
   const shift = findMinimum([previousShift, ...CLOCK_SHIFTS], (value) => -countEvents(value)) ?? 0;

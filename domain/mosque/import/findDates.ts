@@ -21,7 +21,7 @@ export interface FoundDates extends DateReading {
 }
 
 /** How much further from the sun than the best start date a reading may be, by its month's source. */
-const DISTANCE_TOLERANCES = { name: 15, number: 8, sun: 5 } as const;
+const DISTANCE_TOLERANCES = { name: 15, number: 8, sun: 7 } as const;
 /** Two readings whose sun distances differ by less cannot be told apart. */
 const TIE_DISTANCE = 3;
 const COARSE_STEP_DAYS = 8;
@@ -40,8 +40,13 @@ function getRowOffsets({ rows, fields }: DateSources): number[] {
   return offsets;
 }
 
-function isSameReading(a: DateReading, b: DateReading): boolean {
-  return a.days.every((day, index) => day === b.days[index]);
+/** Returns the one reading, or the one in the month of `today`. Undefined leaves it to the user. */
+function breakTie(readings: readonly DateReading[], today: CivilDate): DateReading | undefined {
+  const isInCurrentMonth = ({ days }: DateReading): boolean =>
+    partsOf(utcDateOf((days[0] ?? 0) * DAY)).month === partsOf(today).month;
+  const isUnanimous = (group: readonly DateReading[]): boolean =>
+    new Set(group.map(({ days }) => days.join())).size === 1;
+  return [readings, readings.filter(isInCurrentMonth)].find(isUnanimous)?.[0];
 }
 
 /** Day numbers that reach no month's end could be any count of days. */
@@ -76,17 +81,14 @@ export function findDates(grid: TimeGrid, { getSun, today, startDate }: DateSear
 
   function chooseReading(readings: readonly DateReading[]): DateReading | undefined {
     for (const [monthSource, tolerance] of Object.entries(DISTANCE_TOLERANCES)) {
-      const [best, ...others] = readings
+      const measured = readings
         .filter((reading) => reading.monthSource === monthSource)
         .filter((reading) => monthSource !== 'sun' || reading.days.some(isMonthEnd))
-        .map((reading) => ({ reading, distance: measureReading(reading) }))
-        .sort((a, b) => a.distance - b.distance);
-      if (!best || best.distance > bestDistance + tolerance) continue;
-      const isTied = others.some(
-        ({ reading, distance }) =>
-          distance < best.distance + TIE_DISTANCE && !isSameReading(reading, best.reading),
-      );
-      return isTied ? undefined : best.reading;
+        .map((reading) => ({ reading, distance: measureReading(reading) }));
+      const nearest = Math.min(...measured.map(({ distance }) => distance));
+      if (nearest > bestDistance + tolerance) continue;
+      const tied = measured.filter(({ distance }) => distance < nearest + TIE_DISTANCE);
+      return breakTie(tied.map(({ reading }) => reading), today);
     }
     return undefined;
   }
@@ -96,7 +98,7 @@ export function findDates(grid: TimeGrid, { getSun, today, startDate }: DateSear
 
   const startDayOptions = listRange(bestStart - 15, bestStart + 15).filter(
     (day) =>
-      Math.abs(day - bestStart) <= 2 || measureStart(day) <= bestDistance + DISTANCE_TOLERANCES.sun,
+      Math.abs(day - bestStart) <= 3 || measureStart(day) <= bestDistance + TIE_DISTANCE,
   );
   const chosenDay = startDayOptions.find(
     (day) => startDate && day * DAY === utcMidnight(startDate),

@@ -128,8 +128,14 @@ function chooseStart(
 }
 
 function findColumnsBySun(table: Table): StartColumns {
+  // On a 12-hour clock a summer Fajr or Isha near midnight reads as noon, but is an outer column.
+  const noonColumns = table.columns
+    .slice(1, -1)
+    .filter((column) => isStartCandidate(column, 'dhuhr', table));
   const candidates = byPrayer((prayer) =>
-    table.columns.filter((column) => isStartCandidate(column, prayer, table)),
+    prayer === 'dhuhr' && noonColumns.length > 0
+      ? noonColumns
+      : table.columns.filter((column) => !noonColumns.includes(column) && isStartCandidate(column, prayer, table)),
   );
   const listOnSide = (prayer: Prayer, order: ColumnOrder): ColumnProfile[] =>
     candidates[prayer].filter((column) => isOnPrayerSide(column, prayer, order));
