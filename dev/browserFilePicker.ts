@@ -7,6 +7,6 @@ export const browserFilePicker: FilePicker = {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
     if (!file) return 'cancelled';
     if (file.size > maxBytes) return 'tooLarge';
-    return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+    return new Uint8Array(await file.arrayBuffer());
   },
 };

@@ -8,7 +8,8 @@ import type { MosqueTable } from './table';
 /** The calculation that reproduced a mosque's times on one day. */
 export interface MosqueMatch {
   kind: 'match';
-  matchedOn: CivilDate;
+  /** From this date Home asks whether the times still match. */
+  recheckOn: CivilDate;
   settings: CalculationSettings & { method: MethodId; asrSchool: AsrSchool };
   /** The latitude whose times the mosque keeps, if it is not the Place's own. */
   latitude: number | null;

@@ -24,7 +24,9 @@ const CELL_LENGTH = EMPTY_CELL.length;
 /** Keeps encoded values positive in zones where Fajr precedes UTC midnight. */
 const BIAS_MINUTES = 1440;
 
-const CONGREGATION_PRAYERS: readonly Prayer[] = PRAYERS.filter((prayer) => prayer !== 'sunrise');
+export const CONGREGATION_PRAYERS: readonly Prayer[] = PRAYERS.filter(
+  (prayer) => prayer !== 'sunrise',
+);
 export const ENCODED_DAY_LENGTH = (PRAYERS.length + CONGREGATION_PRAYERS.length) * CELL_LENGTH;
 export const EMPTY_DAY = '-'.repeat(ENCODED_DAY_LENGTH);
 

@@ -1,9 +1,9 @@
-// Usage: npm run -s timetable -- --lat= --lng= [--from=] [--days=] [--zone=] [--method=] [--asr=] [--rule=] [--json]
+// Usage: npm run -s timetable -- --help
 import { command } from '../command';
-import { formatTimetable } from './format';
-import { parseTimetableOptions } from './options';
+import { runTimetable } from './run';
 
 void command(async () => {
-  const options = await parseTimetableOptions(process.argv.slice(2));
-  console.log(formatTimetable(options));
+  const { output, warnings } = await runTimetable(process.argv.slice(2));
+  for (const warning of warnings) console.error(warning);
+  console.log(output);
 });

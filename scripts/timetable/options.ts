@@ -1,15 +1,12 @@
 import { parseArgs } from 'node:util';
+import type { MatchRequest } from '@/domain/mosque/match/matchMosque';
+import { parseTypedDay } from '@/domain/mosque/match/typedTimes';
 import { type Axis, LIMITS, parseCoordinate } from '@/domain/places/coordinates';
 import type { Locality } from '@/domain/places/place';
 import { parseZone } from '@/domain/places/zoneSearch';
-import {
-  ASR_SCHOOLS,
-  AUTOMATIC,
-  type CalculationSettings,
-  HIGH_LAT_RULES,
-} from '@/domain/prayer/conventions';
+import { ASR_SCHOOLS, AUTOMATIC, HIGH_LAT_RULES } from '@/domain/prayer/conventions';
 import { METHOD_IDS } from '@/domain/prayer/methods';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { fold } from '@/domain/text/fold';
 import { parseWholeNumber, plainText } from '@/domain/text/typed';
 import { type CivilDate, utcDateOf, utcMidnight } from '@/domain/time/civilDate';
@@ -18,9 +15,13 @@ import { findCity, loadGazetteer, namePosition } from '@/services/location/gazet
 
 export interface TimetableOptions {
   place: Locality;
-  settings: CalculationSettings;
+  settings: Settings;
   startDate: CivilDate;
+  isStartDateExplicit: boolean;
   dayCount: number;
+  /** The times of --match. */
+  clockTimes?: MatchRequest['clockTimes'];
+  importPath?: string;
   json: boolean;
 }
 
@@ -37,6 +38,8 @@ const FLAGS = {
   method: { type: 'string', default: DEFAULT_SETTINGS.method },
   asr: { type: 'string', default: DEFAULT_SETTINGS.asrSchool },
   rule: { type: 'string', default: DEFAULT_SETTINGS.highLatRule },
+  match: { type: 'string' },
+  import: { type: 'string' },
   json: { type: 'boolean', default: false },
 } as const;
 
@@ -81,6 +84,12 @@ function parseEnumFlag<Member extends string>(
   throw createFlagError(flag, value, `one of ${members.join(', ')}`);
 }
 
+function parseMatchFlag(value: string): MatchRequest['clockTimes'] {
+  const clockTimes = parseTypedDay(plainText(value).split(','));
+  if (clockTimes) return clockTimes;
+  throw createFlagError('match', value, 'five times such as 05:10,12:20,15:05,17:31,19:00');
+}
+
 async function parseCityFlag(value: string, zone?: Zone): Promise<Locality> {
   const city = await findCity(value, zone);
   if (city) return city;
@@ -95,6 +104,9 @@ function parsePositionFlags(lat: string, lng: string, zone?: Zone): Promise<Loca
 /** Parses command-line `args`. An omitted flag takes the value that a fresh install uses. */
 export async function parseTimetableOptions(args: string[]): Promise<TimetableOptions> {
   const flags = parseArgs({ args, options: FLAGS }).values;
+  if (flags.match !== undefined && flags.import !== undefined) {
+    throw new Error('Pass either --match or --import, not both.');
+  }
   const zone = flags.zone === undefined ? undefined : await parseZoneFlag(flags.zone);
   const locality =
     flags.city === undefined
@@ -110,7 +122,10 @@ export async function parseTimetableOptions(args: string[]): Promise<TimetableOp
       highLatRule: parseEnumFlag('rule', flags.rule, HIGH_LAT_RULES),
     },
     startDate: flags.from === undefined ? dateAt(Date.now(), timezone) : parseDateFlag(flags.from),
+    isStartDateExplicit: flags.from !== undefined,
     dayCount: parseDayCountFlag(flags.days),
+    clockTimes: flags.match === undefined ? undefined : parseMatchFlag(flags.match),
+    importPath: flags.import,
     json: flags.json,
   };
 }

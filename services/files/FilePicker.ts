@@ -1,9 +1,4 @@
-export interface PickedFile {
-  name: string;
-  bytes: Uint8Array;
-}
-
 export interface FilePicker {
-  /** Shows the system's file picker. A file larger than `maxBytes` is not read. */
-  pickFile(maxBytes: number): Promise<PickedFile | 'cancelled' | 'tooLarge'>;
+  /** Shows the system's file picker and reads the file, unless it is larger than `maxBytes`. */
+  pickFile(maxBytes: number): Promise<Uint8Array | 'cancelled' | 'tooLarge'>;
 }

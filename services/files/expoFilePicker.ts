@@ -9,7 +9,7 @@ export const expoFilePicker: FilePicker = {
     const cachedCopy = new File(asset.uri);
     try {
       if (cachedCopy.size > maxBytes) return 'tooLarge';
-      return { name: asset.name, bytes: await cachedCopy.bytes() };
+      return await cachedCopy.bytes();
     } finally {
       cachedCopy.delete();
     }

@@ -88,7 +88,10 @@ export function findDates(grid: TimeGrid, { getSun, today, startDate }: DateSear
       const nearest = Math.min(...measured.map(({ distance }) => distance));
       if (nearest > bestDistance + tolerance) continue;
       const tied = measured.filter(({ distance }) => distance < nearest + TIE_DISTANCE);
-      return breakTie(tied.map(({ reading }) => reading), today);
+      return breakTie(
+        tied.map(({ reading }) => reading),
+        today,
+      );
     }
     return undefined;
   }
@@ -97,8 +100,7 @@ export function findDates(grid: TimeGrid, { getSun, today, startDate }: DateSear
   if (reading) return reading;
 
   const startDayOptions = listRange(bestStart - 15, bestStart + 15).filter(
-    (day) =>
-      Math.abs(day - bestStart) <= 3 || measureStart(day) <= bestDistance + TIE_DISTANCE,
+    (day) => Math.abs(day - bestStart) <= 3 || measureStart(day) <= bestDistance + TIE_DISTANCE,
   );
   const chosenDay = startDayOptions.find(
     (day) => startDate && day * DAY === utcMidnight(startDate),

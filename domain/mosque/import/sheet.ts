@@ -5,8 +5,9 @@ export interface Sheet {
   rows: readonly (readonly string[])[];
 }
 
-export const MAX_FILE_BYTES = 2 * 1024 * 1024;
-export const MAX_UNPACKED_BYTES = 20 * 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
+export const MAX_FILE_BYTES = 2 * MEGABYTE;
+export const MAX_UNPACKED_BYTES = 20 * MEGABYTE;
 export const MAX_ROW_COUNT = 2000;
 /** Leaves room for headings and blank lines around MAX_ROW_COUNT rows of times. */
 export const MAX_LINE_COUNT = 5000;

@@ -135,7 +135,9 @@ function findColumnsBySun(table: Table): StartColumns {
   const candidates = byPrayer((prayer) =>
     prayer === 'dhuhr' && noonColumns.length > 0
       ? noonColumns
-      : table.columns.filter((column) => !noonColumns.includes(column) && isStartCandidate(column, prayer, table)),
+      : table.columns.filter(
+          (column) => !noonColumns.includes(column) && isStartCandidate(column, prayer, table),
+        ),
   );
   const listOnSide = (prayer: Prayer, order: ColumnOrder): ColumnProfile[] =>
     candidates[prayer].filter((column) => isOnPrayerSide(column, prayer, order));

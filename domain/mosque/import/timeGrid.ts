@@ -31,6 +31,8 @@ type TimeParser = (cell: string) => number | null;
 
 const MIN_TIMES_PER_ROW = 3;
 const MAX_CELL_LENGTH = 200;
+/** What is left of text that was not UTF-8. */
+const UNDECODED_TEXT = /[\uFFFD\x01-\x08]/;
 const BARE_NUMBER = /^\d\d?$/;
 const DECIMAL_NUMBER = /^\d\d?[.,]\d\d?$/;
 
@@ -101,7 +103,7 @@ function getHeader(linesAbove: readonly Line[], columnIndex: number): string {
     .filter((line) => line.filter(Boolean).length > 1)
     .slice(-2)
     .map((line) => line[columnIndex] ?? '')
-    .filter((cell) => cell !== '' && cell.length <= 40)
+    .filter((cell) => cell !== '' && cell.length <= 40 && !UNDECODED_TEXT.test(cell))
     .join(' ');
 }
 

@@ -3,7 +3,7 @@ import type { CalculationSettings } from '../../prayer/conventions';
 import { byPrayer, type Prayer } from '../../prayer/prayers';
 import { POLAR_FALLBACK_LATITUDE } from '../../prayer/sun';
 import { clamp } from '../../range';
-import { type CivilDate, utcMidnight } from '../../time/civilDate';
+import { addDays, type CivilDate, utcMidnight } from '../../time/civilDate';
 import { DAY } from '../../time/instant';
 import type { MosqueMatch } from '../mosque';
 import { isPlausibleCongregation, isPlausibleStart } from '../plausibility';
@@ -43,6 +43,7 @@ interface Fit extends Pick<MosqueMatch, 'settings' | 'offsets' | 'ishaFollowsMag
 }
 
 const MIN_FITTED_COUNT = 3;
+const RECHECK_DAYS = 30;
 const SUNRISE_MARGIN_MINUTES = { min: 0, max: 4 };
 /** An offset to Dhuhr, Asr or Maghrib holds all year, so it only hints at the method. */
 const SOLAR_OFFSET_WEIGHT = 0.25;
@@ -152,8 +153,9 @@ export function matchMosque(request: MatchRequest): MatchResult {
   const fittedCount = MATCHED_PRAYERS.length - Object.keys(questions).length;
   if (!best || fittedCount < MIN_FITTED_COUNT) return { match: null, questions };
   const { settings, offsets, ishaFollowsMaghrib } = best;
+  const recheckOn = addDays(date, RECHECK_DAYS);
   return {
-    match: { kind: 'match', matchedOn: date, settings, latitude, offsets, ishaFollowsMaghrib },
+    match: { kind: 'match', recheckOn, settings, latitude, offsets, ishaFollowsMaghrib },
     questions,
   };
 }

@@ -21,7 +21,7 @@ const tableSchema = v.object({
 
 const matchSchema = v.object({
   kind: v.literal('match'),
-  matchedOn: civilDateSchema,
+  recheckOn: civilDateSchema,
   settings: v.object({
     method: v.picklist(METHOD_IDS),
     asrSchool: v.picklist(ASR_SCHOOLS),

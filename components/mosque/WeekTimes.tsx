@@ -1,0 +1,29 @@
+import { memo, type ReactNode } from 'react';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { MATCHED_PRAYERS } from '@/domain/mosque/match/typedTimes';
+import type { Timetable } from '@/domain/prayer/timetable';
+import { type CivilDate, daysFrom } from '@/domain/time/civilDate';
+import { Section } from '../ui/Section';
+import { TimesTable } from './TimesTable';
+
+interface Props {
+  timetable: Timetable;
+  firstDate: CivilDate;
+  note?: string;
+}
+
+export const WeekTimes = memo(function WeekTimes({ timetable, firstDate, note }: Props): ReactNode {
+  const { t, shortDate } = useLocalization();
+  return (
+    <Section title={t('mosque.match.week')} note={note}>
+      <TimesTable
+        zone={timetable.zone}
+        headers={MATCHED_PRAYERS.map((prayer) => t(`prayers.${prayer}`))}
+        rows={daysFrom(firstDate, 7).map((date) => ({
+          label: shortDate(date),
+          cells: MATCHED_PRAYERS.map((prayer) => timetable.day(date)[prayer]),
+        }))}
+      />
+    </Section>
+  );
+});
