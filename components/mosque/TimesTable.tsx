@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { usePlatformUi } from '@/contexts/PlatformUiContext';
+import { usePlatformUi } from '@/contexts/PlatformContext';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useWindowMetrics } from '@/contexts/WindowContext';
 import type { Instant } from '@/domain/time/instant';

@@ -9,7 +9,7 @@ import type { TableDay } from '../table';
 import { type ColumnProfile, profileColumn } from './columnProfile';
 import { findCongregationColumns } from './congregationColumns';
 import type { DateReading } from './dateFields';
-import { attachDates, type DatedRow, type DatedRows } from './datedRows';
+import { attachDates, type DatedRows } from './datedRows';
 import { type DateSearch, findDates, type FoundDates } from './findDates';
 import { createRefusal, MAX_ROW_COUNT, type Refusal, type Sheet } from './sheet';
 import { judgeSiteFit, MIN_START_COLUMN_COUNT, type SiteFit } from './siteFit';

@@ -1,10 +1,6 @@
 import { memoize } from '../../memoize';
 import { createCalculator, type Site } from '../../prayer/calculator';
-import {
-  type CalculationSettings,
-  HIGH_LAT_RULES,
-  type HighLatRule,
-} from '../../prayer/conventions';
+import { type CalculationSettings, HIGH_LAT_RULES } from '../../prayer/conventions';
 import { CUSTOM_ANGLE, METHOD_IDS, type MethodId } from '../../prayer/methods';
 import { groupMethodsByDistance } from '../../prayer/nearbyMethods';
 import { byPrayer, type Prayer, PRAYERS } from '../../prayer/prayers';
