@@ -15,6 +15,14 @@ const ANCHOR_PRAYERS = ['sunrise', 'dhuhr', 'maghrib'] as const;
 /** A margin that drifts by more minutes through the table comes from another latitude. */
 const MAX_DRIFT_MINUTES = { samePlace: 6, nearbyPlace: 11 };
 
+/** Another place's times drift smoothly, so an offset far from both its neighbours is a typo. */
+function omitTypos(offsets: readonly number[]): number[] {
+  const isNear = (offset: number, other = Infinity): boolean => Math.abs(offset - other) <= 3;
+  return offsets.filter(
+    (offset, index) => isNear(offset, offsets[index - 1]) || isNear(offset, offsets[index + 1]),
+  );
+}
+
 function getDrift(offsets: readonly number[]): number {
   return getPercentile(offsets, 0.9) - getPercentile(offsets, 0.1);
 }
@@ -42,7 +50,7 @@ export function judgeSiteFit(
   const ordinaryRows = rows.filter((row) => !row.sun.isExtreme);
   const [sunrise = [], dhuhr = [], maghrib = []] = ANCHOR_PRAYERS.map((prayer) => {
     const choice = start[prayer];
-    return choice ? listSunOffsets(choice.column.index, prayer, ordinaryRows) : [];
+    return choice ? omitTypos(listSunOffsets(choice.column.index, prayer, ordinaryRows)) : [];
   });
   const drift = Math.max(getDrift(sunrise), getDrift(maghrib));
   // With no sunrise to check, a table from further west shows only as late margins.
