@@ -28,11 +28,18 @@ export function MonthHeader({ month, days, firstWeekday, onMonthChange }: Props)
           label={t('calendar.previous')}
           onPress={() => onMonthChange(monthStart(month, -1))}
         />
-        <View aria-live="polite" style={styles.fill}>
-          <Text kind="heading" role="heading" aria-level={2} centred maxFontSizeMultiplier={1.4}>
+        <View style={styles.fill}>
+          <Text
+            kind="heading"
+            role="heading"
+            aria-level={2}
+            aria-live="polite"
+            centred
+            maxFontSizeMultiplier={1.4}
+          >
             {words.month(month)}
           </Text>
-          <Text kind="caption" centred color={primary}>
+          <Text kind="caption" centred color={primary} maxFontSizeMultiplier={1.4}>
             {listHijriMonths(days).map(words.hijriMonth).join(' – ')}
           </Text>
         </View>
