@@ -110,6 +110,13 @@ test.describe('the coordinate form', () => {
     await expect(getVisibleText(page, '40.71, -74.01')).toBeVisible();
   });
 
+  test('saves a typed pair while Latitude still has the focus', async ({ page }) => {
+    await getButton(page, 'Enter coordinates').click();
+    await page.getByLabel('Latitude').pressSequentially('33,5731° N, 7,5898° O');
+    await getButton(page, 'Save').click();
+    await expect(getButton(page, 'Casablanca. Change location')).toBeVisible();
+  });
+
   test('edits the zone of the current Place', async ({ page }) => {
     await getButton(page, 'Time zone').click();
     await page.getByLabel('Time zone').fill('chic');

@@ -5,6 +5,7 @@ import { searchCities } from '@/domain/places/citySearch';
 import { Banner } from '../ui/Banner';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
+import { labelCities } from './cityLabels';
 
 interface Props {
   cities: Gazetteer;
@@ -13,19 +14,15 @@ interface Props {
 }
 
 export function CityResults({ cities, query, onPick }: Props): ReactNode {
-  const { t, language, list, place } = useLocalization();
-  const found = searchCities(cities, query);
-  if (found.length === 0) return <Banner icon="map-search-outline" message={t('place.noMatch')} />;
+  const localization = useLocalization();
+  const results = searchCities(cities, query);
+  if (results.length === 0)
+    return <Banner icon="map-search-outline" message={localization.t('place.noMatch')} />;
   return (
     <Section>
-      {found.map((city, index) => (
+      {labelCities(cities, results, localization).map(({ city, title, subtitle }, index) => (
         // Keyed by position, so that a keystroke changes the rows' text and mounts nothing.
-        <Row
-          key={index}
-          title={place(city)}
-          subtitle={list([city.region, cities.countries[city.country]?.[language]])}
-          onPress={() => onPick(city)}
-        />
+        <Row key={index} title={title} subtitle={subtitle} onPress={() => onPick(city)} />
       ))}
     </Section>
   );

@@ -1,86 +1,166 @@
-import { memoize } from '../memoize';
 import { fold } from '../text/fold';
+import { getPhoneticKey, getSpellingDistance } from '../text/spelling';
 import { MAX_FIELD_LENGTH, plainText } from '../text/typed';
-import { areaOf, type City, cityAt, type Gazetteer, RANK_RADIX } from './cities';
+import { createAreaFilter } from './areaSearch';
+import { removeArticle } from './article';
+import { type City, type Gazetteer, getArea, getCity, getName, getPopulation } from './cities';
+import { findByKey, findByMistypedKey, findByPrefix } from './keyIndex';
+import type { AreaFilter } from './nearbyCities';
+import { getProminence } from './prominence';
 
 const MAX_RESULTS = 12;
+/** Leaves rows for longer names, which the user may still be typing. */
+const MAX_LEADING_EXACT_RESULTS = 8;
+/** With fewer exact and prefix results than this, approximate ones are added. */
+const MIN_LITERAL_RESULTS = 4;
 const MAX_AREA_WORDS = 5;
+const MAX_APPROXIMATE_SPLITS = 2;
+const MAX_CANDIDATES = 40;
 
-const COUNTRY_NICKNAMES: Partial<Record<string, string[]>> = {
-  AE: ['uae', 'emirates'],
-  GB: ['uk', 'britain', 'great britain'],
-  NL: ['holland'],
-  SA: ['ksa', 'السعودية'],
-  TR: ['turkey'],
-  US: ['usa', 'america', 'united states of america', 'أمريكا'],
-};
+/** How many times larger a city must be to outrank one whose own name is the query. */
+const PENALTIES = { alias: 100, mistyped: 2000, extraArticle: 10_000 };
+/** The same factor for each unit of spelling distance, on top of an alias's. */
+const PENALTY_PER_DISTANCE = 300;
 
-const foldOnce = memoize(fold);
+const APPROXIMATE_KEY_LENGTH = { min: 4, max: 24 };
+const MAX_DISTANCE_PER_LETTER = 0.3;
 
-/** The first cities with a key that starts so. A prefix that ends in a colon is a whole key. */
-function ranksOf(keys: Gazetteer['nameKeys'], prefix: string, limit = Infinity): number[] {
-  const lines = keys[prefix.charAt(0)] ?? '';
-  const ranks = new Set<number>();
-  let at = lines.indexOf(`\n${prefix}`);
-  while (at >= 0 && ranks.size < limit) {
-    const end = lines.indexOf('\n', at + 1);
-    ranks.add(parseInt(lines.slice(lines.indexOf(':', at) + 1, end), RANK_RADIX));
-    at = lines.indexOf(`\n${prefix}`, end);
+interface Match {
+  index: number;
+  /** Divides the city's prominence. */
+  penalty: number;
+}
+
+/** One way to read a query: as a name, perhaps followed by the region or country that it is in. */
+interface Interpretation {
+  key: string;
+  keyWithoutArticle: string;
+  isInArea(index: number): boolean;
+}
+
+function rankMatches(cities: Gazetteer, matches: Match[]): number[] {
+  const scored = matches.map(({ index, penalty }) => {
+    const prominence = getProminence(getPopulation(cities, index), getArea(cities, index).country);
+    return { index, score: prominence / penalty };
+  });
+  return [...new Set(scored.sort((a, b) => b.score - a.score).map(({ index }) => index))];
+}
+
+function toMatches(indexes: number[], penalty = 1): Match[] {
+  return indexes.map((index) => ({ index, penalty }));
+}
+
+function findExactMatches(cities: Gazetteer, interpretation: Interpretation): Match[] {
+  const { key, keyWithoutArticle, isInArea } = interpretation;
+  return [
+    ...toMatches(findByKey(cities.nameIndex, key)),
+    ...toMatches(findByKey(cities.aliasIndex, key), PENALTIES.alias),
+    ...toMatches(findByKey(cities.nameIndex, keyWithoutArticle), PENALTIES.extraArticle),
+  ].filter(({ index }) => isInArea(index));
+}
+
+function rankPrefixMatches(cities: Gazetteer, { key, isInArea }: Interpretation): number[] {
+  const limit = key.length < APPROXIMATE_KEY_LENGTH.min ? MAX_RESULTS : MAX_CANDIDATES;
+  return [cities.nameIndex, cities.aliasIndex].flatMap((keyIndex) =>
+    rankMatches(cities, toMatches(findByPrefix(keyIndex, key, limit).filter(isInArea))),
+  );
+}
+
+/** Finds names with one mistyped letter, and names that sound alike in any script. */
+function findApproximateMatches(cities: Gazetteer, interpretation: Interpretation): Match[] {
+  const { key, keyWithoutArticle, isInArea } = interpretation;
+  if (key.length < APPROXIMATE_KEY_LENGTH.min || key.length > APPROXIMATE_KEY_LENGTH.max) return [];
+
+  const mistyped = findByMistypedKey(cities.nameIndex, key).filter(isInArea);
+  const matches = toMatches(mistyped, PENALTIES.mistyped);
+  const homophones = findByKey(cities.phoneticIndex, getPhoneticKey(keyWithoutArticle));
+  for (const index of homophones.slice(0, MAX_CANDIDATES).filter(isInArea)) {
+    const nameKey = fold(removeArticle(getName(cities, index)));
+    const distance = getSpellingDistance(keyWithoutArticle, nameKey);
+    if (distance <= MAX_DISTANCE_PER_LETTER * nameKey.length) {
+      matches.push({ index, penalty: PENALTIES.alias * PENALTY_PER_DISTANCE ** distance });
+    }
   }
-  return [...ranks];
+  return matches;
 }
 
-function byPopulation(...lists: number[][]): number[] {
-  return [...new Set(lists.flat())].sort((a, b) => a - b);
+function interpret(cities: Gazetteer, name: string, areaName: string): Interpretation {
+  const areaKey = fold(areaName);
+  const filter: AreaFilter = createAreaFilter(cities, areaKey);
+  return {
+    key: fold(name),
+    keyWithoutArticle: fold(removeArticle(name)),
+    isInArea: (index) => areaKey === '' || filter(getArea(cities, index)),
+  };
 }
 
-function called(cities: Gazetteer, key: string): number[] {
-  return byPopulation(ranksOf(cities.nameKeys, `${key}:`), ranksOf(cities.aliasKeys, `${key}:`));
-}
-
-/** Whether the key starts the city's region, its country, or the one and then the other. */
-function liesIn(cities: Gazetteer, rank: number, key: string): boolean {
-  const { country, region, code = '' } = areaOf(cities, rank);
-  const countryKeys = [
-    country,
-    ...Object.values(cities.countries[country] ?? {}),
-    ...(COUNTRY_NICKNAMES[country] ?? []),
-  ].map(foldOnce);
-  return ['', region, code]
-    .map(foldOnce)
-    .some((regionKey) =>
-      countryKeys.some((countryKey) => (regionKey + countryKey).startsWith(key)),
-    );
-}
-
-/** Reads "london ontario" as a whole name followed by where it lies. */
-function calledWithin(cities: Gazetteer, words: string[]): number[] {
-  const ranks: number[] = [];
-  for (let tail = 1; tail < words.length && tail <= MAX_AREA_WORDS; tail++) {
-    const area = words.slice(-tail).join('');
-    const namesakes = called(cities, words.slice(0, -tail).join(''));
-    ranks.push(...namesakes.filter((rank) => liesIn(cities, rank, area)));
+/** Lists each split of `text` into a name and an area, longest name first. */
+function listQualifiedInterpretations(cities: Gazetteer, text: string): Interpretation[] {
+  const words = text.split(/[\s,;(/]+/).filter((word) => fold(word) !== '');
+  const interpretations: Interpretation[] = [];
+  for (let count = 1; count < words.length && count <= MAX_AREA_WORDS; count++) {
+    const name = words.slice(0, -count).join(' ');
+    interpretations.push(interpret(cities, name, words.slice(-count).join(' ')));
   }
-  return ranks;
+  return interpretations;
 }
 
-/** A city's own name, or a whole alias, comes before an alias that only starts alike. */
-export function searchCities(cities: Gazetteer, query: string): City[] {
-  if (query.length > MAX_FIELD_LENGTH) return [];
-  const words = plainText(query)
-    .split(/[\s,;(/]+/)
-    .map(fold)
-    .filter(Boolean);
-  const key = words.join('');
-  if (key === '') return [];
-
-  // Whole matches always get a row, or longer names could hide a small town for good.
-  const whole = called(cities, key).slice(0, MAX_RESULTS / 2);
-  const starting = ranksOf(cities.nameKeys, key, MAX_RESULTS);
-  const ranks = new Set([
-    ...byPopulation([...new Set([...whole, ...starting])].slice(0, MAX_RESULTS)),
-    ...calledWithin(cities, words),
-    ...ranksOf(cities.aliasKeys, key, MAX_RESULTS),
+/** Returns exact matches, then names that start with the key, then approximate matches. */
+function searchByName(
+  cities: Gazetteer,
+  interpretation: Interpretation,
+  exactInArea: number[],
+): number[] {
+  const exactMatches = findExactMatches(cities, interpretation);
+  const exact = rankMatches(cities, exactMatches);
+  const literal = new Set([
+    ...exact.slice(0, MAX_LEADING_EXACT_RESULTS),
+    ...rankPrefixMatches(cities, interpretation),
+    ...exact,
+    ...exactInArea,
   ]);
-  return [...ranks].slice(0, MAX_RESULTS).map((rank) => cityAt(cities, rank));
+  if (literal.size >= MIN_LITERAL_RESULTS || exactInArea.length > 0) return [...literal];
+
+  const maxPenalty = literal.size > 0 ? PENALTIES.mistyped : Infinity;
+  const approximate = findApproximateMatches(cities, interpretation).filter(
+    ({ penalty }) => penalty <= maxPenalty,
+  );
+  const merged = rankMatches(cities, [...exactMatches, ...approximate]);
+  // A rare alias of one city can also be a typo for a far larger one: karchi for Qarshi or Karachi.
+  const startsAnyName = findByPrefix(cities.nameIndex, interpretation.key, 1).length > 0;
+  return startsAnyName ? [...literal, ...merged] : [...merged, ...literal];
+}
+
+/** Searches for a query that matches no name, with or without an area after it. */
+function searchLoosely(cities: Gazetteer, text: string, splits: Interpretation[]): number[] {
+  // What follows a comma may be a county or a city, which the list does not have as an area.
+  const [beforeComma = ''] = text.split(',');
+  const approximate = splits
+    .slice(0, MAX_APPROXIMATE_SPLITS)
+    .flatMap((split) => findApproximateMatches(cities, split));
+  return rankMatches(cities, [
+    ...approximate,
+    ...findExactMatches(cities, interpret(cities, beforeComma, '')),
+  ]);
+}
+
+function findCityIndexes(cities: Gazetteer, text: string): number[] {
+  const splits = listQualifiedInterpretations(cities, text);
+  const exactInArea = splits.flatMap((split) =>
+    rankMatches(cities, findExactMatches(cities, split)),
+  );
+  const indexes = [
+    ...(text.includes(',') ? exactInArea : []),
+    ...searchByName(cities, interpret(cities, text, ''), exactInArea),
+    ...splits
+      .filter(({ key }) => key.length >= APPROXIMATE_KEY_LENGTH.min)
+      .flatMap((split) => rankPrefixMatches(cities, split)),
+  ];
+  return indexes.length > 0 ? indexes : searchLoosely(cities, text, splits);
+}
+
+export function searchCities(cities: Gazetteer, query: string): City[] {
+  if (query.length > MAX_FIELD_LENGTH || fold(query) === '') return [];
+  const indexes = new Set(findCityIndexes(cities, plainText(query)));
+  return [...indexes].slice(0, MAX_RESULTS).map((index) => getCity(cities, index));
 }

@@ -7,6 +7,8 @@ export type CoordinateFault =
   | 'empty'
   | 'tooLong'
   | 'notNumber'
+  /** Two numbers that could be a decimal, degrees and minutes, or a pair: `51, 5` or `51 30`. */
+  | 'ambiguous'
   | 'outOfRange'
   /** East or west on a latitude, or north or south on a longitude. */
   | 'wrongAxis'
@@ -15,65 +17,100 @@ export type CoordinateFault =
 
 export const LIMITS = { lat: 90, lng: 180 } as const;
 
+const MAX_LINK_LENGTH = 2000;
+
 /** In English, French, Turkish, Indonesian and Arabic script. */
 const HEMISPHERES = [
-  { axis: 'lat', sign: 1, words: 'n north nord k lu شمال' },
-  { axis: 'lat', sign: -1, words: 's south sud g ls جنوب' },
-  { axis: 'lng', sign: 1, words: 'e east est d bt شرق مشرق' },
-  { axis: 'lng', sign: -1, words: 'w west ouest b bb غرب مغرب' },
+  { axis: 'lat', sign: 1, pattern: /^(n|north|nord|k|kuzey|lu|utara|شمال[ايی]?)$/ },
+  { axis: 'lat', sign: -1, pattern: /^(s|south|sud|g|güney|ls|selatan|جنوب[ايی]?)$/ },
+  { axis: 'lng', sign: 1, pattern: /^(e|east|est|d|doğu|bt|timur|م?شرق[ايی]?)$/ },
+  { axis: 'lng', sign: -1, pattern: /^(w|west|o|ouest|b|batı|bb|barat|م?غرب[ايی]?)$/ },
 ] as const;
 
-const WORD = '([a-z\\u0621-\\u064A]*)';
+const WORD = '([a-zğıü\\u0621-\\u064A\\u06CC]*)';
 const NUMBER = '(\\d+(?:[.,]\\d*)?|[.,]\\d+)';
-const SUBDIVISIONS = `(?:° ?(?:${NUMBER} ?' ?(?:${NUMBER} ?(?:"|''))?)?)?`;
-const COORDINATE = new RegExp(`^${WORD} ?([+-]?) ?${NUMBER} ?${SUBDIVISIONS} ?${WORD}$`);
+const MINUTES = `(?:(?: ?° ?| )${NUMBER}`;
+const SECONDS = `(?:(?: ?' ?| )${NUMBER}`;
+const UNIT = `(?:[°'"]|'')?`;
+const COORDINATE = new RegExp(
+  `^${WORD} ?([+-]?) ?${NUMBER}${MINUTES}${SECONDS})?)? ?${UNIT} ?${WORD}$`,
+);
+const TWO_BARE_NUMBERS = /^[+-]?\d+(?: [0-5]?\d(?:[.,]\d+)?|(?: ,|, | , )\d+)$/;
 
-function tidy(typed: string): string {
+/** In a Google Maps link `!3d…!4d…` is the pin, and `@` only the centre of the view. */
+const LINK_PATTERNS = [
+  /!3d(-?[\d.]+)!4d(-?[\d.]+)/,
+  /(?:@|geo:|[?&](?:q|query|ll|coordinate)=)(-?[\d.]+)(?:,|%2c)[ +]?(-?[\d.]+)/,
+  /#map=\d+\/(-?[\d.]+)\/(-?[\d.]+)/,
+];
+
+function normalizeText(typed: string): string {
   return plainText(typed.replace(/[º˚]/g, '°'))
     .toLowerCase()
     .replace(/[′‘’]/g, "'")
     .replace(/[“”]/g, '"')
-    .replace(/\s+/g, ' ');
+    .replace(/\u064B|\b(?:latitude|longitude|lat|long?|lng)\b\s*[:=]?/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 /** Reads decimal degrees, or degrees, minutes and seconds, with a sign or a compass letter. */
 export function parseCoordinate(typed: string, axis: Axis): number | CoordinateFault {
   if (typed.length > MAX_FIELD_LENGTH) return 'tooLong';
-  const text = tidy(typed);
+  // Persian writes the decimal point as a slash.
+  const text = normalizeText(typed).replace(/(\d)\/(\d)/, '$1.$2');
   if (text === '') return 'empty';
+  if (TWO_BARE_NUMBERS.test(text)) return 'ambiguous';
   const match = COORDINATE.exec(text);
   if (!match) return 'notNumber';
 
   const [, before, sign, , , , after] = match;
-  const word = before || after;
-  const hemisphere = HEMISPHERES.find(({ words }) => words.split(' ').some((one) => one === word));
+  const word = before || after || '';
+  const hemisphere = HEMISPHERES.find(({ pattern }) => pattern.test(word));
   if ((before && after) || (word && !hemisphere)) return 'notNumber';
+
+  const parts = match.slice(3, 6).filter((part) => part !== undefined);
+  const [degrees = 0, minutes = 0, seconds = 0] = parts.map((part) =>
+    Number(part.replace(',', '.')),
+  );
+  const hasInnerFraction = parts.slice(0, -1).some((part) => /[.,]/.test(part));
+  if (hasInnerFraction || minutes >= 60 || seconds >= 60) return 'notNumber';
   if (hemisphere && hemisphere.axis !== axis) return 'wrongAxis';
   if (hemisphere && sign && (sign === '-' || hemisphere.sign < 0)) return 'twoSigns';
 
-  const [degrees = 0, minutes = 0, seconds = 0] = match
-    .slice(3, 6)
-    .map((part = '0') => Number(part.replace(',', '.')));
-  const size = degrees + minutes / 60 + seconds / 3600;
-  if (minutes >= 60 || seconds >= 60) return 'notNumber';
-  if (size > LIMITS[axis]) return 'outOfRange';
-  return size && size * (sign === '-' ? -1 : (hemisphere?.sign ?? 1));
+  const magnitude = degrees + minutes / 60 + seconds / 3600;
+  if (magnitude > LIMITS[axis]) return 'outOfRange';
+  const isNegative = sign === '-' || hemisphere?.sign === -1;
+  return isNegative && magnitude > 0 ? -magnitude : magnitude;
 }
 
-/** The two halves of a pasted pair, if it is no single coordinate and can be split in one way only. */
+function findPairInLink(link: string): Record<Axis, string> | null {
+  for (const pattern of LINK_PATTERNS) {
+    const [, lat, lng] = pattern.exec(link) ?? [];
+    if (lat && lng) return { lat, lng };
+  }
+  return null;
+}
+
+function isNumeric(text: string, axis: Axis): boolean {
+  const result = parseCoordinate(text, axis);
+  return typeof result === 'number' || result === 'outOfRange';
+}
+
+/** Returns the halves of a map link, or of a text that is no coordinate and splits in one way only. */
 export function splitPair(typed: string): Record<Axis, string> | null {
-  if (parseCoordinate(typed, 'lat') !== 'notNumber') return null;
-  const text = tidy(typed).replace(/^[([@]|[)\]]$/g, '');
+  if (typed.length > MAX_LINK_LENGTH) return null;
+  const text = normalizeText(typed).replace(/^[([]|[)\]]$/g, '');
+  const linkedPair = findPairInLink(text);
+  if (linkedPair) return linkedPair;
+  if (parseCoordinate(text, 'lat') !== 'notNumber') return null;
+
   const pairs = [...text.matchAll(/ ?[,;/] ?| /g)]
-    .map(({ 0: gap, index }) => ({
+    .map(({ 0: separator, index }) => ({
       lat: text.slice(0, index),
-      lng: text.slice(index + gap.length),
+      lng: text.slice(index + separator.length),
     }))
-    .filter((pair) =>
-      [parseCoordinate(pair.lat, 'lat'), parseCoordinate(pair.lng, 'lng')].every(
-        (half) => typeof half === 'number' || half === 'outOfRange',
-      ),
-    );
+    .filter(({ lat, lng }) => isNumeric(lat, 'lat') && isNumeric(lng, 'lng'));
   return pairs.length === 1 ? (pairs[0] ?? null) : null;
 }
 

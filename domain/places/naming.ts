@@ -1,123 +1,152 @@
 import type { Zone } from '../time/zone';
-import { type City, cityAt, COORDINATE_SCALE, type Gazetteer } from './cities';
-import { distanceKm, KM_PER_DEGREE, RADIANS } from './geometry';
+import { findTerritoryIndex } from './borders';
+import {
+  type City,
+  type Gazetteer,
+  getCity,
+  getPopulation,
+  getPosition,
+  readColumn,
+} from './cities';
+import { turnBetween } from './geometry';
+import { findCitiesWithin, findNearestCity, type Neighbour } from './nearbyCities';
 import type { Locality, Position } from './place';
-import { namesOfZone, usableZone } from './zoneNames';
+import { getFixedZone, isSameZone, usableZone } from './zoneNames';
 
-/** How far a city lends its name, its zone and its country. */
-const REACH_KM = { name: 40, zone: 120, country: 400 } as const;
+/** How far from a city a position still takes its name, and its country and zone. */
+const NAME_RANGE_KM = 40;
+const COUNTRY_RANGE_KM = 400;
 
-/** A city in the hinted zone wins over the nearest one if it is no more than this further off. */
-const BORDER_KM = 15;
+/** A position this close to a city's centre is in that city, wherever the border is drawn. */
+const CENTRE_RADIUS_KM = 0.5;
 
-/** People to the square kilometre, to guess how far a city spreads from its centre. */
+/** The bundled borders are simplified, and can be this far from the real ones. */
+const BORDER_TOLERANCE_KM = 1.5;
+
+/** The hinted zone applies if a city in it is at most this many times as far as the nearest. */
+const HINT_DISTANCE_RATIO = 4;
+
+/** People to the square kilometre, to estimate how far a city spreads from its centre. */
 const CITY_DENSITY = 6000;
+const MIN_CITY_RADIUS_KM = 2;
 
 /** A town inside a city this many times its size is a borough; a closer match is a twin city. */
 const BOROUGH_RATIO = 2;
 
-interface Neighbour {
-  city: City;
-  km: number;
+export function estimateRadiusKm(population: number): number {
+  return Math.sqrt(population / CITY_DENSITY / Math.PI);
 }
 
-/** Returns the ranks of all cities in a bounding box that reaches `radiusKm` from `position`. */
-function findRanksInBox({ lats, lngs }: Gazetteer, position: Position, radiusKm: number): number[] {
-  const latSpan = (radiusKm / KM_PER_DEGREE) * COORDINATE_SCALE;
-  const lngSpan = latSpan / Math.cos(position.lat * RADIANS);
-  const minLat = position.lat * COORDINATE_SCALE - latSpan;
-  const maxLat = minLat + 2 * latSpan;
-  const ranks: number[] = [];
-  for (let rank = 0; rank < lats.length; rank++) {
-    const lat = lats[rank] ?? NaN;
-    if (lat < minLat || lat > maxLat) continue;
-    const lngDelta = Math.abs((lngs[rank] ?? NaN) - position.lng * COORDINATE_SCALE);
-    if (lngDelta <= lngSpan || lngDelta >= 360 * COORDINATE_SCALE - lngSpan) ranks.push(rank);
-  }
-  return ranks;
+function getRadiusKm(cities: Gazetteer, { index }: Neighbour): number {
+  return Math.max(MIN_CITY_RADIUS_KM, estimateRadiusKm(getPopulation(cities, index)));
 }
 
-/** Returns the cities within the smallest REACH_KM radius that contains any, nearest first. */
-function findNearestCities(cities: Gazetteer, position: Position): Neighbour[] {
-  const candidateRanks = findRanksInBox(cities, position, REACH_KM.country);
-  for (const radiusKm of Object.values(REACH_KM)) {
-    const neighbours: Neighbour[] = [];
-    for (const rank of candidateRanks) {
-      const lat = (cities.lats[rank] ?? NaN) / COORDINATE_SCALE;
-      // Skips the haversine formula for most candidates.
-      if (Math.abs(lat - position.lat) * KM_PER_DEGREE > radiusKm) continue;
-      const km = distanceKm(position, { lat, lng: (cities.lngs[rank] ?? NaN) / COORDINATE_SCALE });
-      if (km <= radiusKm) neighbours.push({ city: cityAt(cities, rank), km });
-    }
-    if (neighbours.length > 0) return neighbours.sort((a, b) => a.km - b.km);
-  }
-  return [];
+function isDistrict(cities: Gazetteer, { index }: Neighbour): boolean {
+  return readColumn(cities, 'isDistrict', index) === 1;
 }
 
-/** The city of the nearest town's region that spreads as far as the position. */
-function residentsCity(nearest: Neighbour, around: Neighbour[]): City {
-  const { country, region, isDistrict } = nearest.city;
-  const covering = around.filter(({ city, km }) => {
-    const radius = Math.sqrt(city.population / CITY_DENSITY / Math.PI) * (isDistrict ? 2 : 1);
-    return !city.isDistrict && city.country === country && city.region === region && km <= radius;
-  });
-  return covering.reduce(
-    (named, { city }) => (city.population >= BOROUGH_RATIO * named.population ? city : named),
-    (covering[0] ?? nearest).city,
-  );
-}
-
-/** The zone that ships keep. Its name has the opposite sign. */
-function nauticalZone(lng: number): Zone {
-  const hours = Math.round(lng / 15);
-  return `Etc/GMT${hours > 0 ? '-' : '+'}${Math.abs(hours)}`;
-}
-
-/** `phoneZone` stands in where the phone does not know the city's zone. */
-export function localityOf(city: City, phoneZone: Zone): Locality {
-  const { name, localNames, lat, lng, country, regionCode, elevation } = city;
-  return {
-    name,
-    localNames,
-    lat,
-    lng,
-    country,
-    regionCode,
-    elevation,
-    timezone: usableZone(city.timezone) ?? phoneZone,
+/** Whether BORDER_TOLERANCE_KM from `position` toward `city` reaches the city or its territory. */
+function isWithinBorderTolerance(cities: Gazetteer, position: Position, city: Neighbour): boolean {
+  if (city.km <= BORDER_TOLERANCE_KM) return true;
+  const centre = getPosition(cities, city.index);
+  const fraction = BORDER_TOLERANCE_KM / city.km;
+  const probe = {
+    lat: position.lat + (centre.lat - position.lat) * fraction,
+    lng: position.lng + turnBetween(position.lng, centre.lng) * fraction,
   };
+  return findTerritoryIndex(cities.territories, probe) === city.territoryIndex;
+}
+
+/** Returns the nearest city on the same side of every border as `position`. */
+function findDomesticCity(
+  cities: Gazetteer,
+  position: Position,
+  hint?: Zone,
+): Neighbour | undefined {
+  const nearest = findNearestCity(cities, position, COUNTRY_RANGE_KM);
+  if (!nearest || nearest.km <= CENTRE_RADIUS_KM) return nearest;
+
+  const territoryIndex = findTerritoryIndex(cities.territories, position);
+  if (territoryIndex < 0 || territoryIndex === nearest.territoryIndex) return nearest;
+
+  const domestic = findNearestCity(
+    cities,
+    position,
+    COUNTRY_RANGE_KM,
+    (area) => area.territoryIndex === territoryIndex,
+  );
+  if (!domestic) return nearest;
+  const hintFavoursNearest =
+    isSameZone(nearest.timezone, hint) && !isSameZone(domestic.timezone, hint);
+  return hintFavoursNearest && isWithinBorderTolerance(cities, position, nearest)
+    ? nearest
+    : domestic;
+}
+
+/** Zone boundaries inside a territory are not bundled, so between two zones `hint` decides. */
+function chooseZone(
+  cities: Gazetteer,
+  position: Position,
+  nearest: Neighbour,
+  hint?: Zone,
+): string {
+  const isDomesticHint = cities.countries[nearest.country]?.zones.some((zone) =>
+    isSameZone(zone, hint),
+  );
+  if (!isDomesticHint || isSameZone(nearest.timezone, hint)) return nearest.timezone;
+  const hintedCity = findNearestCity(
+    cities,
+    position,
+    Math.min(nearest.km * HINT_DISTANCE_RATIO, COUNTRY_RANGE_KM),
+    (area) => area.territoryIndex === nearest.territoryIndex && isSameZone(area.timezone, hint),
+  );
+  return (hintedCity ?? nearest).timezone;
+}
+
+/** Returns the city that spreads over `position`, which may have `nearest` as a district. */
+function findEnclosingCity(cities: Gazetteer, position: Position, nearest: Neighbour): Neighbour {
+  // Only inside `nearest` is the position known to share its region.
+  const isRegionKnown = nearest.km <= getRadiusKm(cities, nearest);
+  const radiusScale = isDistrict(cities, nearest) ? 2 : 1;
+  const candidates = findCitiesWithin(
+    cities,
+    position,
+    NAME_RANGE_KM,
+    ({ country, timezone, regionCode }) =>
+      country === nearest.country &&
+      timezone === nearest.timezone &&
+      (!isRegionKnown || regionCode === nearest.regionCode),
+  ).filter((city) => city.km <= getRadiusKm(cities, city) * radiusScale);
+
+  let enclosing = candidates[0] ?? nearest;
+  for (const city of candidates) {
+    const sizeRatio = getPopulation(cities, city.index) / getPopulation(cities, enclosing.index);
+    if (sizeRatio >= (isDistrict(cities, enclosing) ? 1 : BOROUGH_RATIO)) enclosing = city;
+  }
+  return enclosing;
+}
+
+/** `deviceZone` stands in where the device does not know the city's zone. */
+export function localityOf(city: City, deviceZone: Zone): Locality {
+  const { name, localNames, lat, lng, country, regionCode, elevation } = city;
+  const timezone = usableZone(city.timezone) ?? deviceZone;
+  return { name, localNames, lat, lng, country, regionCode, elevation, timezone };
 }
 
 /**
- * Names a position, which keeps its own coordinates. The hint is the phone's zone or a typed one: it
- * decides the side of a border, and the zone where no city is near.
+ * Names a position, which keeps its own coordinates. `hint` is the device's zone or a typed one. It
+ * decides what the bundled data leaves open, and the zone where no city is in range.
  */
 export function describePosition(cities: Gazetteer, { lat, lng }: Position, hint?: Zone): Locality {
-  const around = findNearestCities(cities, { lat, lng });
-  const fallbackZone = hint ?? nauticalZone(lng);
-  const nowhere = {
-    lat,
-    lng,
-    name: '',
-    localNames: {},
-    timezone: fallbackZone,
-    country: null,
-    regionCode: null,
-    elevation: 0,
-  };
-  const closest = around[0];
-  if (!closest) return nowhere;
+  const position = { lat, lng };
+  const fallbackZone = hint ?? getFixedZone(Math.round(lng / 15));
+  const unnamed = { ...position, name: '', localNames: {}, regionCode: null, elevation: 0 };
+  const nearest = findDomesticCity(cities, position, hint);
+  if (!nearest) return { ...unnamed, country: null, timezone: fallbackZone };
 
-  const hinted = hint === undefined ? [] : namesOfZone(hint);
-  const nearest =
-    around.find(({ city, km }) => {
-      const closeBy = km <= closest.km + BORDER_KM || closest.km > REACH_KM.name;
-      return closeBy && hinted.includes(city.timezone);
-    }) ?? closest;
+  const timezone = usableZone(chooseZone(cities, position, nearest, hint)) ?? fallbackZone;
+  if (nearest.km > NAME_RANGE_KM) return { ...unnamed, country: nearest.country, timezone };
 
-  const { timezone, country, regionCode, elevation } = localityOf(nearest.city, fallbackZone);
-  if (nearest.km > REACH_KM.zone) return { ...nowhere, country, timezone: hint ?? timezone };
-  if (nearest.km > REACH_KM.name) return { ...nowhere, country, regionCode, timezone };
-  const { name, localNames } = residentsCity(nearest, around);
-  return { ...nowhere, name, localNames, timezone, country, regionCode, elevation };
+  const city = getCity(cities, findEnclosingCity(cities, position, nearest).index);
+  return { ...localityOf(city, timezone), ...position, timezone };
 }

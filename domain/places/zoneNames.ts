@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import { isKnownZone, type Zone } from '../time/zone';
 
 /** Zones that tzdata renamed. A phone may know, or report, either name. */
@@ -21,6 +22,7 @@ const RENAMED = [
 /** Zones too new for some phones, each with an older one that keeps the same time today. */
 const SAME_TIME: Partial<Record<string, string>> = {
   'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Buenos_Aires',
   'America/Punta_Arenas': 'America/Buenos_Aires',
   'Asia/Atyrau': 'Asia/Aqtau',
   'Asia/Famagusta': 'Asia/Nicosia',
@@ -28,13 +30,23 @@ const SAME_TIME: Partial<Record<string, string>> = {
   'Europe/Saratov': 'Europe/Samara',
 };
 
-export function namesOfZone(zone: string): string[] {
-  return RENAMED.find((names) => names.includes(zone)) ?? [zone];
+/** Returns every name of `zone`, the current one first. */
+export const getZoneAliases = memoize(
+  (zone: string): string[] => RENAMED.find((names) => names.includes(zone)) ?? [zone],
+);
+
+export function isSameZone(zone: string, other: string | undefined): boolean {
+  return other !== undefined && getZoneAliases(other).includes(zone);
+}
+
+/** Returns the zone that is always `hours` ahead of UTC. Its name has the opposite sign. */
+export function getFixedZone(hours: number): string {
+  return hours === 0 ? 'UTC' : `Etc/GMT${hours > 0 ? '-' : '+'}${Math.abs(hours)}`;
 }
 
 /** The zone under a name that this phone knows. */
 export function usableZone(zone: string): Zone | undefined {
-  return [...namesOfZone(zone), SAME_TIME[zone] ?? zone].find(isKnownZone);
+  return [...getZoneAliases(zone), SAME_TIME[zone] ?? zone].find(isKnownZone);
 }
 
 /** Returns `New York` for America/New_York, and `UTC+3` for Etc/GMT-3, whose sign is inverted. */
@@ -45,6 +57,6 @@ export function formatZoneName(zone: string): string {
     if (hoursBehindUtc === 0) return 'UTC';
     return `UTC${hoursBehindUtc > 0 ? '−' : '+'}${Math.abs(hoursBehindUtc)}`;
   }
-  const [currentName = zone] = namesOfZone(zone);
+  const [currentName = zone] = getZoneAliases(zone);
   return currentName.replace(/.*\//, '').replaceAll('_', ' ');
 }

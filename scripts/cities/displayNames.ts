@@ -1,37 +1,78 @@
 import { readFileSync } from 'node:fs';
-import type { Locality } from '@/domain/places/place';
-import { fold } from '@/domain/text/fold';
-import type { GeoName } from './geonames';
+import Papa from 'papaparse';
+import { type LocalNames, toPersianLetters, toUrduLetters } from '@/domain/places/localNames';
+import { getProminence } from '@/domain/places/prominence';
+import { expandNativeName, findArabicScriptNames } from './arabicScriptNames';
+import { usesArabicScript } from './countries';
+import { groupBy } from './groupBy';
+import { simplifyLatinName } from './latinNames';
+import type { SelectedPlace } from './selection';
 
-export interface NamedPlace extends GeoName {
-  localNames?: Locality['localNames'];
-  /** Spellings that are always searchable, however small the town. */
+export interface NamedPlace extends SelectedPlace {
+  localNames: LocalNames;
+  /** Spellings that rank like the place's own name. */
   otherNames: string[];
 }
 
-/** Persian and Urdu keyboards have their own yeh and kaf, and no teh marbuta. */
-function inPersianLetters(arabic: string): string {
-  return arabic.replace(/[يى]/g, 'ی').replace(/ك/g, 'ک').replace(/ة/g, 'ه').replace(/[أإ]/g, 'ا');
+/** Outside the countries that use the script, smaller places get no Arabic-script name. */
+const MIN_TRANSLATED_PROMINENCE = 50_000;
+
+type CityColumn = 'geoName' | 'en' | 'ar' | 'fa' | 'ur' | 'fr' | 'tr' | 'id' | 'otherNames';
+
+export function readNameTable<Column extends string>(
+  tableName: string,
+): Record<Column | 'country', string>[] {
+  const text = readFileSync(`scripts/cities/names/${tableName}.csv`, 'utf8');
+  return Papa.parse<Record<Column | 'country', string>>(text.trim(), { header: true }).data;
 }
 
-/**
- * GeoNames' aliases carry no language tag, so displayNames.csv gives ours. An empty Persian or Urdu
- * cell means the name to its left, in that language's letters.
- */
-export function withDisplayNames(geoNames: GeoName[]): NamedPlace[] {
-  const places = geoNames.map((place): NamedPlace => ({
+function deriveNames(place: SelectedPlace): NamedPlace {
+  const { name, country, population } = place;
+  const isTranslated =
+    usesArabicScript(country) || getProminence(population, country) >= MIN_TRANSLATED_PROMINENCE;
+  return {
     ...place,
-    otherNames: place.aliases.slice(0, 1),
-  }));
-  const [, ...lines] = readFileSync('scripts/cities/displayNames.csv', 'utf8').trim().split('\n');
-  for (const line of lines) {
-    const [country, listed = '', latin, ar = '', persian, urdu] = line.split(',');
-    const place = places.find((one) => one.country === country && fold(one.name) === fold(listed));
-    if (!place) throw new Error(`GeoNames has no ${listed} in ${country}`);
-    const fa = persian || inPersianLetters(ar);
-    place.localNames = { ar, fa, ur: urdu || fa.replace(/ه/g, 'ہ') };
-    place.otherNames.push(place.name, ...Object.values(place.localNames));
-    place.name = latin || place.name;
+    name: simplifyLatinName(name, country),
+    localNames: isTranslated ? findArabicScriptNames(place) : {},
+    otherNames: [name],
+  };
+}
+
+/** An empty Persian or Urdu cell means the name to its left, in that language's letters. */
+function applyCityRow(place: NamedPlace, row: Record<CityColumn, string>): void {
+  const fa = row.fa || toPersianLetters(row.ar);
+  const names = {
+    ar: row.ar,
+    fa,
+    ur: row.ur || toUrduLetters(fa),
+    fr: row.fr,
+    tr: row.tr,
+    id: row.id,
+  };
+  const givenNames = Object.entries(names).filter(([, name]) => name !== '');
+  place.localNames = { ...place.localNames, ...Object.fromEntries(givenNames) };
+  place.otherNames.push(...row.otherNames.split(';'));
+  place.name = row.en || place.name;
+}
+
+/** Derives each place's names from GeoNames, then applies the tables in `names/`. */
+export function addDisplayNames(selected: SelectedPlace[]): NamedPlace[] {
+  const places = selected.map(deriveNames);
+  const byGeoName = groupBy(places, ({ country, otherNames }) => `${country}.${otherNames[0]}`);
+  function getNamesakes({ country, geoName }: { country: string; geoName: string }): NamedPlace[] {
+    const namesakes = byGeoName.get(`${country}.${geoName}`);
+    if (!namesakes) console.warn(`The list has no ${geoName} in ${country}: update its name table`);
+    return namesakes ?? [];
+  }
+
+  for (const row of readNameTable<'geoName' | 'nativeName'>('towns')) {
+    for (const place of getNamesakes(row)) {
+      place.localNames = expandNativeName(row.nativeName, row.country);
+    }
+  }
+  for (const row of readNameTable<CityColumn>('cities')) {
+    const [largest] = getNamesakes(row);
+    if (largest) applyCityRow(largest, row);
   }
   return places;
 }

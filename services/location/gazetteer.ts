@@ -4,7 +4,7 @@ import { describePosition, localityOf } from '@/domain/places/naming';
 import type { Locality, Position } from '@/domain/places/place';
 import type { Zone } from '@/domain/time/zone';
 
-/** The list weighs 3 MB, so it is loaded only to choose or name a place. */
+/** The list weighs 5 MB, so it is loaded only to choose or name a place. */
 export async function loadGazetteer(): Promise<Gazetteer> {
   return (await import('@/assets/data/cities.json')).default;
 }

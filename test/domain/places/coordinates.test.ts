@@ -15,19 +15,28 @@ describe('parseCoordinate', () => {
     '-۰.۱۲',
     'w0.12',
     '0,12 BB',
+    '0,12° O',
+    '-۰/۱۲',
+    '0.12 غربًا',
   ])('parses longitude %j as -0.12', (input) => {
     expect(parseCoordinate(input, 'lng')).toBe(-0.12);
   });
 
-  test('parses degrees, minutes and seconds', () => {
-    expect(parseCoordinate('33°52′04″S', 'lat')).toBeCloseTo(-33.8678, 4);
-  });
+  test.each(['33°52′04″S', '-33 52 04', '33 52.067 S', "S 33° 52.067'"])(
+    'parses the minutes and seconds of %j',
+    (input) => {
+      expect(parseCoordinate(input, 'lat')).toBeCloseTo(-33.8678, 4);
+    },
+  );
 
   test.each([
     ['lat', '91', 'outOfRange'],
     ['lng', '181', 'outOfRange'],
     ['lat', 'abc', 'notNumber'],
     ['lat', '1e1', 'notNumber'],
+    ['lat', '51.5 7', 'notNumber'],
+    ['lat', '51, 5', 'ambiguous'],
+    ['lat', '51 30', 'ambiguous'],
     ['lat', '', 'empty'],
     ['lat', '51.5 W', 'wrongAxis'],
     ['lng', '-0.12 W', 'twoSigns'],
@@ -61,6 +70,13 @@ describe('splitPair', () => {
     '51,5 -0,12',
     '51,5; -0,12',
     '(51.5, -0.12)',
+    '51,5° N, 0,12° O',
+    '51 30 N 0.12 W',
+    'Lat: 51.5, Lng: -0.12',
+    '@51.5,-0.12,15z',
+    'geo:51.5,-0.12',
+    'https://maps.apple.com/?ll=51.5%2C-0.12',
+    'https://www.google.com/maps/place/Lambeth/@51.4,-0.2,12z/data=!3m1!4b1!4m6!3m5!1s0x4876046ee0c66e59!8m2!3d51.5!4d-0.12',
     '51.5° N, 0.12° W',
     '٥١٫٥، -٠٫١٢',
   ])('splits %j into 51.5 and -0.12', (input) => {
@@ -68,9 +84,12 @@ describe('splitPair', () => {
     expect([parseCoordinate(lat, 'lat'), parseCoordinate(lng, 'lng')]).toEqual([51.5, -0.12]);
   });
 
-  test('treats "51,5" as one number with a decimal comma', () => {
-    expect(splitPair('51,5')).toBeNull();
-  });
+  test.each(['51,5', '51, 5', '51 30', '۳۵/۶۸'])(
+    'does not split %j, which may be one number',
+    (input) => {
+      expect(splitPair(input)).toBeNull();
+    },
+  );
 
   test('rejects "51,5,12", which splits in two ways', () => {
     expect(splitPair('51,5,12')).toBeNull();

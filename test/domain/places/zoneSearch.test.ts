@@ -11,12 +11,20 @@ test.each([
   ['Asia/Kolkata', 'Asia/Kolkata'],
   ['Asia/Calcutta', 'Asia/Kolkata'],
   ['Etc/GMT+7', 'Etc/GMT+7'],
+  ['UTC+3', 'Etc/GMT-3'],
+  ['gmt −05:00', 'Etc/GMT+5'],
+  ['+5:30', 'Asia/Kolkata'],
+  ['India', 'Asia/Kolkata'],
+  ['مصر', 'Africa/Cairo'],
 ])('parses %j as %s', (input, zone) => {
   expect(parseZone(cities, input)).toEqual({ zone });
 });
 
 test.each([
   ['Mars/Base', 'unknownZone'],
+  ['UTC+15', 'unknownZone'],
+  ['Indonesia', 'unknownZone'],
+  ['ET', 'unknownZone'],
   ['BST', 'unknownZone'],
   ['', 'empty'],
   ['a'.repeat(101), 'tooLong'],
@@ -33,6 +41,7 @@ test('uses the old name of a zone on a device that lacks the new name', () => {
 
 test.each([
   ['lond', 'Europe/London'],
+  ['Indonesia', 'Asia/Jakarta'],
   ['Manchester', 'Europe/London'],
   ['مكة', 'Asia/Riyadh'],
 ])('the first suggestion for %j is %s', (input, expected) => {
