@@ -23,6 +23,9 @@ const Alerts = onDemand(() => import('@/screens/AlertsScreen'));
 const PendingAlerts = onDemand(() => import('@/screens/PendingAlertsScreen'));
 const Method = onDemand(() => import('@/screens/MethodScreen'));
 const HijriCalendar = onDemand(() => import('@/screens/HijriCalendarScreen'));
+const Mosque = onDemand(() => import('@/screens/MosqueScreen'));
+const MosqueMatch = onDemand(() => import('@/screens/MosqueMatchScreen'));
+const MosqueImport = onDemand(() => import('@/screens/MosqueImportScreen'));
 const KhatmaForm = onDemand(() => import('@/screens/KhatmaFormScreen'));
 
 export const Screens = memo(function Screens({ isOnboarded }: { isOnboarded: boolean }): ReactNode {
@@ -47,6 +50,9 @@ export const Screens = memo(function Screens({ isOnboarded }: { isOnboarded: boo
           <Stack.Screen name="PendingAlerts" component={PendingAlerts} />
           <Stack.Screen name="Method" component={Method} />
           <Stack.Screen name="HijriCalendar" component={HijriCalendar} />
+          <Stack.Screen name="Mosque" component={Mosque} />
+          <Stack.Screen name="MosqueMatch" component={MosqueMatch} />
+          <Stack.Screen name="MosqueImport" component={MosqueImport} />
           <Stack.Screen name="KhatmaForm" component={KhatmaForm} />
         </>
       ) : (

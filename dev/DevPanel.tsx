@@ -10,7 +10,7 @@ import { controls } from './controls';
 import { DevControls } from './DevControls';
 import { alerts, deliveries, settingsRequests } from './standIns';
 
-const BUTTON_LABELS = { stop: 'Stop', awake: 'I’m awake' };
+const BUTTON_LABELS = { stop: 'end the sound', awake: 'I’m awake' };
 
 /** A strip above the app. Opening it shrinks the app, so that it never covers a control. */
 export function DevPanel(): ReactNode {

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlertIssueBanner } from '@/components/alerts/AlertIssueBanner';
 import { MuteButton } from '@/components/alerts/MuteButton';
 import { ClockBoard } from '@/components/clock/ClockBoard';
+import { MosqueBanner } from '@/components/mosque/MosqueBanner';
 import { PlacePill } from '@/components/place/PlacePill';
 import { TravelBanner } from '@/components/place/TravelBanner';
 import { RamadanBanner } from '@/components/ramadan/RamadanBanner';
@@ -27,6 +28,7 @@ export default function HomeScreen(): ReactNode {
           <TravelBanner />
           <AlertIssueBanner />
           <RamadanBanner />
+          <MosqueBanner />
         </ClockBoard>
       </ScrollView>
     </View>

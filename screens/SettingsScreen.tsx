@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AlertHealthRow } from '@/components/alerts/AlertHealthRow';
 import { TestAthanRow } from '@/components/alerts/TestAthanRow';
+import { MosqueRow } from '@/components/mosque/MosqueRow';
 import { CalculationRow } from '@/components/settings/CalculationRow';
 import { ClearDataRow } from '@/components/settings/ClearDataRow';
 import { DisplaySettings } from '@/components/settings/DisplaySettings';
@@ -39,6 +40,7 @@ export default function SettingsScreen(): ReactNode {
         <CalculationRow topic="method" />
         <CalculationRow topic="asrSchool" />
         <CalculationRow topic="highLatRule" />
+        <MosqueRow />
       </Section>
       <Section title={t('settings.athanAndReminders')}>
         <Row

@@ -3,7 +3,7 @@ import { markAwake } from '../actions/alerts';
 import { trackDeviceZone } from '../actions/travel';
 import type { AppServices } from '../appServices';
 import type { Unsubscribe } from '../listeners';
-import { ALERT_RECORD_NAMES } from './alertRecords';
+import { ALERT_RECORD_NAMES, getAlertRecords } from './alertRecords';
 
 /** Longer than a held stepper's repeat interval, so that its changes cause one run. */
 export const DEBOUNCE_MS = 200;
@@ -23,7 +23,7 @@ export function keepInSync(services: AppServices): Unsubscribe {
   }
 
   function handleAppOpen(): void {
-    if (device.isForeground()) void markAwake(store, clock.now());
+    if (device.isForeground() && getAlertRecords(store)) void markAwake(store, clock.now());
     runSync();
   }
 

@@ -9,7 +9,7 @@ function resumeWithLocale(device, changes) {
 test('Home names its zone when the app resumes in another device zone', async () => {
   const { device } = await renderApp();
   await resumeWithLocale(device, { zone: 'Asia/Riyadh' });
-  expect(screen.getByText(/Times are in Europe\/London time/)).toBeOnTheScreen();
+  expect(screen.getByText(/Times are in London time/)).toBeOnTheScreen();
 });
 
 test('the calendar follows a new first weekday when the app resumes', async () => {

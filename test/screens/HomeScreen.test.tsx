@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import * as prayerRowModule from '@/components/clock/PrayerRow';
+import * as clockBoardModule from '@/components/clock/ClockBoard';
 import * as wallClockModule from '@/components/clock/WallClock';
 import * as nextPrayerModule from '@/domain/prayer/nextPrayer';
 import { SECOND } from '@/domain/time/instant';
 import { advanceTimers, pressControl, renderApp } from '@/test/support/renderApp';
 
-const prayerRowSpy = jest.spyOn(prayerRowModule, 'PrayerRow');
+const clockBoardSpy = jest.spyOn(clockBoardModule, 'ClockBoard');
 const wallClockSpy = jest.spyOn(wallClockModule, 'WallClock');
 const intervalAtSpy = jest.spyOn(nextPrayerModule, 'intervalAt');
 let services;
@@ -36,7 +36,7 @@ describe('the one-second tick', () => {
 
   test.each([
     ['WallClock', 3, wallClockSpy],
-    ['PrayerRow', 0, prayerRowSpy],
+    ['ClockBoard', 0, clockBoardSpy],
     ['intervalAt', 0, intervalAtSpy],
   ])('calls %s %d times in three seconds', async (_, expected, spy) => {
     expect(spy).toHaveBeenCalled();

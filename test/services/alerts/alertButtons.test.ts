@@ -34,6 +34,7 @@ test('"I’m awake" keeps tomorrow’s repeats', async () => {
 });
 
 test('opening the app cancels this morning’s repeats', async () => {
+  await core.sync.run();
   const unsubscribe = keepInSync(core);
   await jest.advanceTimersByTimeAsync(0);
   unsubscribe();
