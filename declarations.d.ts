@@ -25,3 +25,8 @@ declare module '*.png' {
   const asset: number;
   export default asset;
 }
+
+declare module 'subset-font' {
+  /** Returns `font` with only the glyphs that `text` needs. */
+  export default function subsetFont(font: Buffer, text: string): Promise<Buffer>;
+}

@@ -10,7 +10,7 @@ import { useLoaded } from '@/hooks/useLoaded';
 import { getAppServices } from '@/services/appServices';
 import type { Services } from '@/services/Services';
 import { Navigation } from './Navigation';
-import { start } from './start';
+import { loadInitialState } from './start';
 
 interface Props {
   services: Services;
@@ -19,7 +19,7 @@ interface Props {
 
 export function Mizwala({ services, platformUi }: Props): ReactNode {
   const appServices = getAppServices(services);
-  const localization = useLoaded(useCallback(() => start(appServices), [appServices]));
+  const localization = useLoaded(useCallback(() => loadInitialState(appServices), [appServices]));
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       {localization && (

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { ScreenBoundary } from '@/components/navigation/ScreenBoundary';
 import { TabBar } from '@/components/navigation/TabBar';
+import { TabScene } from '@/components/navigation/TabScene';
 import { MethodOffer } from '@/components/place/MethodOffer';
 import type { TabRoutes } from '@/constants/routes';
 import HomeScreen from '@/screens/HomeScreen';
@@ -22,7 +22,7 @@ export function Tabs(): ReactNode {
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       >
         <Tab.Screen name="home" component={HomeScreen} />
         <Tab.Screen name="qibla" component={Qibla} />

@@ -1,4 +1,9 @@
-export const FONTS = { led: 'DSEG7Classic-Bold', arabic: 'ScheherazadeNew-Regular' } as const;
+/** The PostScript names of the fonts that app.json embeds through expo-font's plugin. */
+export const FONTS = {
+  led: 'DSEG7Classic-Bold',
+  arabic: 'ScheherazadeNew-Regular',
+  icons: 'MaterialDesignIcons',
+} as const;
 
 export const TYPE = {
   title: { fontSize: 28, fontWeight: '700' },

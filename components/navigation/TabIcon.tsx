@@ -1,32 +1,19 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, Animated } from 'react-native';
-import { usePlatformUi } from '@/contexts/PlatformContext';
+import type { ReactNode } from 'react';
+import { Animated } from 'react-native';
+import { useAnimatedNumber } from '@/hooks/useAnimatedNumber';
 import { Icon, type IconName } from '../ui/Icon';
 
 const FOCUSED_SCALE = 1.18;
+const SPRING_FRICTION = 4;
 
-export function TabIcon({
-  name,
-  color,
-  focused,
-}: {
+interface Props {
   name: IconName;
   color: string;
   focused: boolean;
-}): ReactNode {
-  const { hasNativeAnimationDriver } = usePlatformUi();
-  const toValue = focused ? FOCUSED_SCALE : 1;
-  const [scale] = useState(() => new Animated.Value(toValue));
-  const lastValue = useRef(toValue);
-  useEffect(() => {
-    if (toValue === lastValue.current) return;
-    lastValue.current = toValue;
-    const spring = { toValue, friction: 4, useNativeDriver: hasNativeAnimationDriver };
-    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) => {
-      if (isMotionReduced) scale.setValue(toValue);
-      else Animated.spring(scale, spring).start();
-    });
-  }, [scale, toValue, hasNativeAnimationDriver]);
+}
+
+export function TabIcon({ name, color, focused }: Props): ReactNode {
+  const scale = useAnimatedNumber(focused ? FOCUSED_SCALE : 1, SPRING_FRICTION);
   return (
     <Animated.View style={{ transform: [{ scale }] }}>
       <Icon name={name} color={color} />

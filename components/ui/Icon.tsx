@@ -1,8 +1,9 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
-import { usePalette } from '@/contexts/ThemeContext';
+import { StyleSheet, Text } from 'react-native';
+import CODE_POINTS from '@/assets/fonts/codePoints.json';
+import { FONTS } from '@/constants/type';
 import { useLocalization } from '@/contexts/LocalizationContext';
-
+import { usePalette } from '@/contexts/ThemeContext';
 import { TasbihIcon } from './TasbihIcon';
 
 const CHEVRONS = {
@@ -10,7 +11,8 @@ const CHEVRONS = {
   rtl: { back: 'chevron-right', onward: 'chevron-left' },
 } as const;
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap | 'back' | 'onward' | 'tasbih';
+/** To add a glyph, see scripts/iconFont/glyphNames.ts. */
+export type IconName = keyof typeof CODE_POINTS | 'back' | 'onward' | 'tasbih';
 
 interface Props {
   name: IconName;
@@ -21,9 +23,18 @@ interface Props {
 export function Icon({ name, size = 22, color }: Props): ReactNode {
   const palette = usePalette();
   const { direction } = useLocalization();
-  if (name === 'tasbih') return <TasbihIcon size={size} color={color ?? palette.text} />;
-  const glyph = name === 'back' || name === 'onward' ? CHEVRONS[direction][name] : name;
+  const iconColor = color ?? palette.text;
+  if (name === 'tasbih') return <TasbihIcon size={size} color={iconColor} />;
+  const glyphName = name === 'back' || name === 'onward' ? CHEVRONS[direction][name] : name;
   return (
-    <MaterialCommunityIcons aria-hidden name={glyph} size={size} color={color ?? palette.text} />
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: iconColor }]}
+    >
+      {String.fromCodePoint(CODE_POINTS[glyphName])}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({ glyph: { fontFamily: FONTS.icons } });

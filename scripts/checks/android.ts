@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
+import { FONTS } from '@/constants/type';
 import { listExpectedSounds } from './expectedSounds';
 
 const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
@@ -42,7 +43,7 @@ async function mergePermissions(manifestPaths: string[]): Promise<string[]> {
   return [...new Set(permissions)].sort();
 }
 
-/** Throws if the generated project's permissions, backup flag or sounds differ from the expected. */
+/** Throws if the generated project's permissions, backup flag, sounds or fonts differ from the expected. */
 export async function checkAndroidProject(projectDirectory: string): Promise<void> {
   const sourceDirectory = join(projectDirectory, 'app/src');
   const mainManifestPath = join(sourceDirectory, 'main/AndroidManifest.xml');
@@ -60,6 +61,19 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
 
   const soundFiles = readdirSync(join(sourceDirectory, 'main/res/raw')).sort();
   assert.deepEqual(soundFiles, listExpectedSounds('android'));
+
+  // Android finds a font by its file name, unless MainApplication registers it under another.
+  const applicationSource = readFileSync(
+    join(sourceDirectory, 'main/java/app/mizwala/MainApplication.kt'),
+    'utf8',
+  );
+  for (const family of Object.values(FONTS)) {
+    const isAsset = existsSync(join(sourceDirectory, `main/assets/fonts/${family}.ttf`));
+    assert.ok(
+      isAsset || applicationSource.includes(`"${family}"`),
+      `Font ${family} is not embedded`,
+    );
+  }
 
   // Gradle uses a module's prebuilt copy, without its patch, unless it is listed here.
   const { buildFromSource } = JSON.parse(readFileSync('package.json', 'utf8')).expo.autolinking;

@@ -7,7 +7,7 @@ import { command } from '../command';
 import { runExpoCli } from '../expoCli';
 
 /** The limits are for bytecode and assets together. Recorded voices are longer than synthesised. */
-const MAX_EXPORT_BYTES = VOICES.some(({ credit }) => credit !== null) ? 20_000_000 : 15_000_000;
+const MAX_EXPORT_BYTES = VOICES.some(({ credit }) => credit !== null) ? 18_000_000 : 13_000_000;
 
 /** hermesc has no Linux Arm build. */
 const BYTECODE_FLAGS =
@@ -51,7 +51,7 @@ function checkExport(platform: string, outputDirectory: string): void {
     byteCount <= MAX_EXPORT_BYTES,
     `${platform} export is ${byteCount} bytes, over the limit of ${MAX_EXPORT_BYTES}`,
   );
-  console.log(`${platform}: ${modulePaths.length} modules, ${(byteCount / 1e6).toFixed(1)} MB`);
+  console.log(`${platform}: ${modulePaths.length} modules, ${byteCount} bytes`);
 }
 
 void command(() => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import plist from '@expo/plist';
+import { FONTS } from '@/constants/type';
 import { LANGUAGES } from '@/domain/language';
 import { listExpectedSounds } from './expectedSounds';
 
@@ -22,6 +23,8 @@ export function checkIosProject(projectDirectory: string): void {
   const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
   assert.deepEqual(usageKeys.sort(), EXPECTED_USAGE_KEYS);
   assert.deepEqual(infoPlist.UIBackgroundModes.sort(), EXPECTED_BACKGROUND_MODES);
+
+  assert.equal(infoPlist.UIAppFonts.length, Object.keys(FONTS).length);
 
   // An app built with Xcode 27 stops at launch without the scene life cycle.
   assert.ok(infoPlist.UIApplicationSceneManifest, 'Info.plist lacks UIApplicationSceneManifest');

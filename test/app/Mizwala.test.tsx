@@ -55,3 +55,15 @@ test.each([
   await pressControl(tabName, 'tab');
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
+
+test('a hidden tab does not render when the theme changes', async () => {
+  await renderApp();
+  await pressControl('Settings', 'tab');
+  const getStyle = () =>
+    screen.getByLabelText(/Change location/, { includeHiddenElements: true }).props.style;
+  const lightStyle = getStyle();
+  await pressControl('Dark', 'radio');
+  expect(getStyle()).toEqual(lightStyle);
+  await pressControl('Home', 'tab');
+  expect(getStyle()).not.toEqual(lightStyle);
+});

@@ -1,14 +1,10 @@
 import { configure } from '@testing-library/react-native';
 
-jest.mock('dseg/fonts/DSEG7-Classic/DSEG7Classic-Bold.ttf', () => 1);
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   isRunningInExpoGo: () => false,
   registerRootComponent: jest.fn(),
 }));
-jest.mock('react-native-worklets', () =>
-  jest.requireActual('react-native-worklets/lib/module/mock'),
-);
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
