@@ -1,6 +1,4 @@
-import { wrap } from '../range';
 import { twoDigits } from './civilDate';
-import { SECOND } from './instant';
 import type { WallTime } from './zone';
 
 /** Written HH:mm. */
@@ -19,18 +17,4 @@ export function clockFace({ hour, minute }: WallTime, clock24: boolean): ClockFa
 
 export function wallTimeOf(time: TimeOfDay): WallTime {
   return { hour: +time.slice(0, 2), minute: +time.slice(3) };
-}
-
-export function addMinutes(time: TimeOfDay, minutes: number): TimeOfDay {
-  const { hour, minute } = wallTimeOf(time);
-  const total = wrap(hour * 60 + minute + minutes, 24 * 60);
-  return clockFace({ hour: Math.floor(total / 60), minute: total % 60 }, true).digits;
-}
-
-/** `1:22:55`, or `46:42` under an hour. Rounds up, so that zero shows only when the time has come. */
-export function countdownDigits(remaining: number): string {
-  const seconds = Math.max(0, Math.ceil(remaining / SECOND));
-  const hours = Math.floor(seconds / 3600);
-  const rest = `${twoDigits(Math.floor(seconds / 60) % 60)}:${twoDigits(seconds % 60)}`;
-  return hours > 0 ? `${hours}:${rest}` : rest;
 }
