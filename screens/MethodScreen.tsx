@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MethodRow } from '@/components/settings/MethodRow';
 import { MosqueOverrideBanner } from '@/components/settings/MosqueOverrideBanner';
@@ -10,29 +10,27 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { COLUMN, SPACE } from '@/constants/layout';
 import type { ScreenProps } from '@/constants/routes';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { useMethodSections } from '@/hooks/useMethodSections';
+import { useMethodList } from '@/hooks/useMethodList';
 import { useToday } from '@/hooks/useToday';
-
-/** SectionList counts each section's header and footer too, so this is six rows. */
-const INITIAL_CELL_COUNT = 9;
 
 export default function MethodScreen({ navigation }: ScreenProps<'Method'>): ReactNode {
   const { t } = useLocalization();
   const { bottom } = useSafeAreaInsets();
   const [query, setQuery] = useState('');
-  const { sections, hasMatch } = useMethodSections(query);
+  const { items, hasMatch } = useMethodList(query);
   const today = useToday();
   return (
     <Screen title={t('calculation.method')} onBack={navigation.goBack} scrolls={false}>
-      <SectionList
-        sections={sections}
-        keyExtractor={(method) => method}
-        renderItem={({ item }) => <MethodRow method={item} date={today} />}
-        renderSectionHeader={({ section: { title } }) =>
-          title === undefined ? null : (
+      <FlatList
+        data={items}
+        keyExtractor={(item) => item}
+        renderItem={({ item }) =>
+          item === 'nearby' || item === 'elsewhere' ? (
             <View style={styles.sectionTitle}>
-              <SectionTitle title={title} />
+              <SectionTitle title={t(`calculation.${item}`)} />
             </View>
+          ) : (
+            <MethodRow method={item} date={today} />
           )
         }
         ListHeaderComponent={
@@ -49,10 +47,9 @@ export default function MethodScreen({ navigation }: ScreenProps<'Method'>): Rea
         }
         ListHeaderComponentStyle={styles.header}
         contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.lg }]}
-        initialNumToRender={INITIAL_CELL_COUNT}
-        maxToRenderPerBatch={4}
-        windowSize={3}
-        stickySectionHeadersEnabled={false}
+        initialNumToRender={7}
+        maxToRenderPerBatch={3}
+        windowSize={2}
         keyboardShouldPersistTaps="handled"
       />
     </Screen>

@@ -1,3 +1,4 @@
+import { memoize } from '@/domain/memoize';
 import { createCalculator } from '@/domain/prayer/calculator';
 import type { CalculationSettings } from '@/domain/prayer/conventions';
 import { getEphemeris, HORIZON } from '@/domain/prayer/ephemeris';
@@ -50,7 +51,9 @@ export function sweepGrazingDays(
   settings: CalculationSettings,
   year: number,
 ): { dayCount: number; spikes: Spike[] } {
-  const { method, calculateDay } = createCalculator(site, settings);
+  const calculator = createCalculator(site, settings);
+  const { method } = calculator;
+  const calculateDay = memoize(calculator.calculateDay);
   const altitudes = [-getTwilightAngle(method.fajr), -getTwilightAngle(method.isha), HORIZON];
   const dates = listGrazingDates(year, site.lat, altitudes);
 

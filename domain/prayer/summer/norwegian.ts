@@ -1,5 +1,5 @@
 import { clamp } from '../../range';
-import { type Instant, MINUTE } from '../../time/instant';
+import { DAY, type Instant, MINUTE } from '../../time/instant';
 import { HORIZON } from '../ephemeris';
 import { interpolate } from '../interpolate';
 import { getTwilightAngle } from '../method';
@@ -33,7 +33,7 @@ function getEarliestFajr({ sun }: DayContext): Instant {
   const fraction = (clamp(position.lat, FITTED_LATITUDES) - min) / (max - min);
   const frozen =
     getMeanMidnight(midnight, position.lng) + interpolate(south, north, fraction) * MINUTE;
-  return Math.min(frozen, sun.sunrise - MIN_DAWN);
+  return clamp(sun.sunrise - MIN_DAWN, { min: sun.noon - DAY / 2, max: frozen });
 }
 
 function getLatestIsha({ sun, method }: DayContext): Instant | null {
