@@ -5,7 +5,6 @@ import { createAreaFilter } from './areaSearch';
 import { removeArticle } from './article';
 import { type City, type Gazetteer, getArea, getCity, getName, getPopulation } from './cities';
 import { findByKey, findByMistypedKey, findByPrefix } from './keyIndex';
-import type { AreaFilter } from './nearbyCities';
 import { getProminence } from './prominence';
 
 const MAX_RESULTS = 12;
@@ -16,6 +15,8 @@ const MIN_LITERAL_RESULTS = 4;
 const MAX_AREA_WORDS = 5;
 const MAX_APPROXIMATE_SPLITS = 2;
 const MAX_CANDIDATES = 40;
+/** Only a city this large is matched by the first word of a query alone: `jakarta selatan`. */
+const MIN_FIRST_WORD_POPULATION = 500_000;
 
 /** How many times larger a city must be to outrank one whose own name is the query. */
 const PENALTIES = { alias: 100, mistyped: 2000, extraArticle: 10_000 };
@@ -86,7 +87,7 @@ function findApproximateMatches(cities: Gazetteer, interpretation: Interpretatio
 
 function interpret(cities: Gazetteer, name: string, areaName: string): Interpretation {
   const areaKey = fold(areaName);
-  const filter: AreaFilter = createAreaFilter(cities, areaKey);
+  const filter = createAreaFilter(cities, areaKey);
   return {
     key: fold(name),
     keyWithoutArticle: fold(removeArticle(name)),
@@ -131,17 +132,13 @@ function searchByName(
   return startsAnyName ? [...literal, ...merged] : [...merged, ...literal];
 }
 
-/** Searches for a query that matches no name, with or without an area after it. */
-function searchLoosely(cities: Gazetteer, text: string, splits: Interpretation[]): number[] {
-  // What follows a comma may be a county or a city, which the list does not have as an area.
-  const [beforeComma = ''] = text.split(',');
-  const approximate = splits
-    .slice(0, MAX_APPROXIMATE_SPLITS)
-    .flatMap((split) => findApproximateMatches(cities, split));
-  return rankMatches(cities, [
-    ...approximate,
-    ...findExactMatches(cities, interpret(cities, beforeComma, '')),
-  ]);
+/** Matches the start of `text` alone, since the rest may be a county or a quarter: `ilford, london`. */
+function findLeadingNameMatches(cities: Gazetteer, text: string): Match[] {
+  const hasComma = text.includes(',');
+  const [name = ''] = text.split(hasComma ? ',' : ' ');
+  return findExactMatches(cities, interpret(cities, name, '')).filter(
+    ({ index }) => hasComma || getPopulation(cities, index) >= MIN_FIRST_WORD_POPULATION,
+  );
 }
 
 function findCityIndexes(cities: Gazetteer, text: string): number[] {
@@ -156,7 +153,12 @@ function findCityIndexes(cities: Gazetteer, text: string): number[] {
       .filter(({ key }) => key.length >= APPROXIMATE_KEY_LENGTH.min)
       .flatMap((split) => rankPrefixMatches(cities, split)),
   ];
-  return indexes.length > 0 ? indexes : searchLoosely(cities, text, splits);
+  if (indexes.length > 0) return indexes;
+
+  const approximateInArea = splits
+    .slice(0, MAX_APPROXIMATE_SPLITS)
+    .flatMap((split) => findApproximateMatches(cities, split));
+  return rankMatches(cities, [...approximateInArea, ...findLeadingNameMatches(cities, text)]);
 }
 
 export function searchCities(cities: Gazetteer, query: string): City[] {

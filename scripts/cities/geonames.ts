@@ -32,10 +32,18 @@ const CURRENT_EXTRACT_MIN_POPULATION = 1000;
 const UNKNOWN_ELEVATION = -9999;
 const ELEVATION_NEIGHBOUR_KM = 25;
 
-/** By `country.regionCode.name`. GeoNames puts Dubai 20 km inland of its downtown. */
-const CORRECTED_CENTRES: Partial<Record<string, Position>> = {
+/** By `country.regionCode.name`. */
+const CORRECTIONS: Partial<Record<string, Partial<CurrentRecord>>> = {
+  // GeoNames puts Dubai 15 km inland of its downtown.
   'AE.03.Dubai': { lat: 25.205, lng: 55.271 },
+  // The British bases keep the time of Cyprus.
+  'GB.05.Akrotiri': { country: 'CY' },
+  'GB..Dhekelia': { country: 'CY' },
 };
+
+function correctRecord<Place extends CurrentRecord>(place: Place): Place {
+  return { ...place, ...CORRECTIONS[`${place.country}.${place.regionCode}.${place.name}`] };
+}
 
 const foldCached = memoize(fold);
 
@@ -126,8 +134,8 @@ function joinRecords(current: CurrentRecord[], detailed: GeoName[]): Map<Current
 
 /** Returns every place of either extract that still exists, most populous first. */
 export function readGeoNames(): GeoName[] {
-  const current = readCurrentRecords();
-  const detailed = readDetailedRecords();
+  const current = readCurrentRecords().map(correctRecord);
+  const detailed = readDetailedRecords().map(correctRecord);
   const pairs = joinRecords(current, detailed);
   const paired = new Set(pairs.values());
   const villages = detailed.filter(
@@ -139,7 +147,6 @@ export function readGeoNames(): GeoName[] {
     featureCode: '',
     ...pairs.get(record),
     ...record,
-    ...CORRECTED_CENTRES[`${record.country}.${record.regionCode}.${record.name}`],
     isCurrent: true,
   }));
 

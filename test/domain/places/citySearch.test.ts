@@ -67,6 +67,7 @@ test.each([
   ['paris tx usa', 'Paris, US'],
   ['frankfurt germany', 'Frankfurt am Main, DE'],
   ['طرابلس لبنان', 'Tripoli, LB'],
+  ['jakarta selatan', 'Jakarta, ID'],
   ['ilford, london', 'Ilford, GB'],
 ])('reads %j as a name and an area', (query, expected) => {
   expect(findFirstCity(query)).toBe(expected);
