@@ -1,9 +1,10 @@
-import { type Area, type Gazetteer, getArea, getPosition } from './cities';
+import { type Area, type Gazetteer, getArea, getPosition, readColumn } from './cities';
 import { distanceKm, KM_PER_DEGREE, RADIANS } from './geometry';
+import { toDegrees } from './packing';
 import type { Position } from './place';
 
 const BANDS_PER_DEGREE = 4;
-const FIRST_SEARCH_RADIUS_KM = 12.5;
+const SEARCH_RADII_KM = [12, 25, 50, 100, 200, 300];
 
 export interface Neighbour extends Area {
   index: number;
@@ -21,13 +22,16 @@ export function comparePositions(a: Position, b: Position): number {
   return getBand(a.lat) - getBand(b.lat) || a.lng - b.lng;
 }
 
-/** Returns the index of the first city that does not sort before `position`. */
-function findLowerBound(cities: Gazetteer, position: Position): number {
+/** Returns the index of the first city that does not sort before longitude `lng` in `band`. */
+function findLowerBound(cities: Gazetteer, band: number, lng: number): number {
   let low = 0;
   let high = cities.cityCount;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    if (comparePositions(getPosition(cities, middle), position) < 0) low = middle + 1;
+    const order =
+      getBand(toDegrees(readColumn(cities, 'lat', middle))) - band ||
+      toDegrees(readColumn(cities, 'lng', middle)) - lng;
+    if (order < 0) low = middle + 1;
     else high = middle;
   }
   return low;
@@ -52,9 +56,8 @@ export function findCitiesWithin(
   const lastBand = getBand(position.lat + latSpan);
   for (const [west, east] of getLongitudeRanges(position, latSpan)) {
     for (let band = getBand(position.lat - latSpan); band <= lastBand; band++) {
-      const lat = band / BANDS_PER_DEGREE;
-      const endIndex = findLowerBound(cities, { lat, lng: east });
-      for (let index = findLowerBound(cities, { lat, lng: west }); index < endIndex; index++) {
+      const endIndex = findLowerBound(cities, band, east);
+      for (let index = findLowerBound(cities, band, west); index < endIndex; index++) {
         const area = getArea(cities, index);
         if (!filter(area)) continue;
         const km = distanceKm(position, getPosition(cities, index));
@@ -65,14 +68,14 @@ export function findCitiesWithin(
   return neighbours.sort((a, b) => a.km - b.km);
 }
 
-/** Returns the nearest city within `maxKm` that passes `filter`, by doubling the search radius. */
+/** Returns the nearest city within `maxKm` that passes `filter`, by searching in growing circles. */
 export function findNearestCity(
   cities: Gazetteer,
   position: Position,
   maxKm: number,
   filter: AreaFilter = () => true,
 ): Neighbour | undefined {
-  for (let radiusKm = FIRST_SEARCH_RADIUS_KM; radiusKm < maxKm; radiusKm *= 2) {
+  for (const radiusKm of SEARCH_RADII_KM.filter((km) => km < maxKm)) {
     const [nearest] = findCitiesWithin(cities, position, radiusKm, filter);
     if (nearest) return nearest;
   }
