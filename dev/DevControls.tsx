@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { intervalAt } from '@/domain/prayer/nextPrayer';
+import { getAdjacentPrayers } from '@/domain/prayer/nextPrayer';
 import { createTimetable } from '@/domain/prayer/timetable';
 import { getAlertRecords } from '@/services/alerts/alertRecords';
 import { getAppServices } from '@/services/appServices';
@@ -25,7 +25,7 @@ async function jumpToNextPrayer(): Promise<void> {
   const records = getAlertRecords(store);
   if (!records) return;
   const timetable = createTimetable(records.place, records.settings);
-  clock.set(intervalAt(timetable, clock.now()).next.at);
+  clock.set(getAdjacentPrayers(timetable, clock.now()).next.at);
 }
 
 function setPosition(position: string): void {

@@ -1,12 +1,20 @@
 import { useSyncExternalStore } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
-import type { DeviceLocale } from '@/services/device/Device';
+import { memoize } from '@/domain/memoize';
+import type { Device, DeviceLocale } from '@/services/device/Device';
 
-/**
- * Returns the device locale's `key`, and reads it again when the app resumes. React Compiler would
- * cache a direct `device.locale()` call during render.
- */
+/** `device.locale()` makes two synchronous native calls, so it runs once for each resume. */
+const getLocaleReader = memoize((device: Device): (() => DeviceLocale) => {
+  let locale = device.locale();
+  device.onForegroundChange(() => {
+    locale = device.locale();
+  });
+  return () => locale;
+});
+
+/** Returns the device locale's `key` as of the last resume. */
 export function useDeviceLocale<Key extends 'zone' | 'firstWeekday'>(key: Key): DeviceLocale[Key] {
   const { device } = useServices();
-  return useSyncExternalStore(device.onForegroundChange, () => device.locale()[key]);
+  const getLocale = getLocaleReader(device);
+  return useSyncExternalStore(device.onForegroundChange, () => getLocale()[key]);
 }

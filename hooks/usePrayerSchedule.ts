@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { usePlace } from '@/contexts/PlaceContext';
-import { type Interval, intervalAt } from '@/domain/prayer/nextPrayer';
+import { type AdjacentPrayers, getAdjacentPrayers } from '@/domain/prayer/nextPrayer';
 import type { PrayerDay, PrayerTime } from '@/domain/prayer/timetable';
 import type { CivilDate } from '@/domain/time/civilDate';
 import type { Instant } from '@/domain/time/instant';
 import { dateAt } from '@/domain/time/zone';
 import { useNow } from './useNow';
 
-export interface PrayerSchedule extends Interval {
+export interface PrayerSchedule extends AdjacentPrayers {
   now: Instant;
   today: CivilDate;
   /** The prayer whose time it is. Null from sunrise to Dhuhr. */
@@ -21,7 +21,7 @@ export function usePrayerSchedule(): PrayerSchedule {
   const now = useNow();
   return useMemo(() => {
     const today = dateAt(now, timetable.zone);
-    const { previous, next } = intervalAt(timetable, now);
+    const { previous, next } = getAdjacentPrayers(timetable, now);
     const hasFajrEnded =
       previous.prayer === 'fajr' && now >= timetable.day(previous.date).sunrise.at;
     const current = hasFajrEnded ? null : previous;

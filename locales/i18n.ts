@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, without which i18next silently drops four of Arabic's six forms.
 import 'intl-pluralrules';
-import { createInstance, type i18n } from 'i18next';
+import { createInstance, type i18n, type TFunction } from 'i18next';
 import type { Language } from '@/domain/language';
 import { memoize } from '@/domain/memoize';
 import en from './en.json';
@@ -25,3 +25,11 @@ export const loadLanguage = memoize(async (language: Language): Promise<i18n> =>
   });
   return instance;
 });
+
+/** Caches texts without parameters, because i18next resolves the key again on every call. */
+export function createCachedTranslator({ t }: i18n): TFunction {
+  const translate = t as (key: string, options?: object) => string;
+  const getStaticText = memoize((key: string) => translate(key));
+  return ((key: string, options?: object) =>
+    options ? translate(key, options) : getStaticText(key)) as TFunction;
+}

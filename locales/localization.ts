@@ -10,7 +10,7 @@ import { type Instant, MINUTE, SECOND } from '@/domain/time/instant';
 import { clockFace } from '@/domain/time/timeOfDay';
 import { type WallTime, wallTimeAt, type Zone } from '@/domain/time/zone';
 import { formatForDisplay, isolateName } from './displayText';
-import { loadLanguage } from './i18n';
+import { createCachedTranslator, loadLanguage } from './i18n';
 import type { Messages } from './keys';
 
 /** Urdu names six parts of the day. The other languages repeat their AM and PM. */
@@ -57,7 +57,7 @@ export async function loadLocalization({
   plainNumerals,
 }: Pick<Settings, 'language' | 'clock24' | 'plainNumerals'>): Promise<Localization> {
   const i18n = await loadLanguage(language);
-  const { t } = i18n;
+  const t = createCachedTranslator(i18n);
   const format: Messages['format'] = i18n.getResource(language, 'translation', 'format');
   function formatDayOfMonth(day: number): string {
     return day === 1 ? format.firstDay : String(day);

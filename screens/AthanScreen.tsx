@@ -13,7 +13,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { usePlace } from '@/contexts/PlaceContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { isTooLate, LATE_LIMIT } from '@/domain/alerts/alarm';
-import { intervalAt } from '@/domain/prayer/nextPrayer';
+import { getAdjacentPrayers } from '@/domain/prayer/nextPrayer';
 import { SKY_FROM } from '@/domain/prayer/skyPhase';
 import { isEstimated } from '@/domain/prayer/timetable';
 import { DAY } from '@/domain/time/instant';
@@ -29,7 +29,7 @@ export default function AthanScreen({ navigation, route }: ScreenProps<'Athan'>)
   const calendar = useHijriCalendar();
   const now = useNow();
 
-  const time = intervalAt(timetable, at - DAY / 2, [prayer]).next;
+  const time = getAdjacentPrayers(timetable, at - DAY / 2, [prayer]).next;
   // An athan for a prayer that had just passed fires after the prayer's own time.
   const displayedAt = Math.abs(time.at - at) <= LATE_LIMIT ? time.at : at;
   const isIftar = prayer === 'maghrib' && calendar.isRamadan(time.date);

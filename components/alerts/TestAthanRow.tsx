@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { usePlace } from '@/contexts/PlaceContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { intervalAt } from '@/domain/prayer/nextPrayer';
+import { getAdjacentPrayers } from '@/domain/prayer/nextPrayer';
 import type { Prayer } from '@/domain/prayer/prayers';
 import { SECOND } from '@/domain/time/instant';
 import {
@@ -30,7 +30,7 @@ export function TestAthanRow({ prayer }: { prayer?: Prayer }): ReactNode {
   }, [outcome, services]);
 
   async function sendTest(): Promise<void> {
-    const { next } = intervalAt(timetable, services.clock.now(), prayer && [prayer]);
+    const { next } = getAdjacentPrayers(timetable, services.clock.now(), prayer && [prayer]);
     setOutcome(await sendTestAthan(services, next));
   }
 

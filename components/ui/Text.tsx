@@ -1,9 +1,10 @@
 import { Children, type ReactNode } from 'react';
-import type { TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
 import { TYPE } from '@/constants/type';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { usePlatformUi } from '@/contexts/PlatformContext';
 import { usePalette } from '@/contexts/ThemeContext';
+import { memoize } from '@/domain/memoize';
 import { Announcer } from './Announcer';
 
 type TextChild = string | number | boolean | null | undefined;
@@ -33,14 +34,10 @@ export function Text({
     <PlatformText
       {...props}
       style={[
-        TYPE[kind],
-        {
-          color: color ?? (isSecondary ? palette.secondary : palette.text),
-          // React Native mirrors "left" in a right-to-left layout.
-          textAlign: centred ? 'center' : 'left',
-          writingDirection: direction,
-          maxWidth: '100%',
-        },
+        styles[kind],
+        styles[direction],
+        centred && styles.centred,
+        getColorStyle(color ?? (isSecondary ? palette.secondary : palette.text)),
         style,
       ]}
     >
@@ -55,3 +52,13 @@ export function Text({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  ...TYPE,
+  // React Native mirrors "left" in a right-to-left layout.
+  ltr: { maxWidth: '100%', textAlign: 'left', writingDirection: 'ltr' },
+  rtl: { maxWidth: '100%', textAlign: 'left', writingDirection: 'rtl' },
+  centred: { textAlign: 'center' },
+});
+
+const getColorStyle = memoize((color: string) => StyleSheet.create({ text: { color } }).text);

@@ -22,6 +22,7 @@ function getScaledStyle(props: TextProps | TextInputProps): TextStyle {
 export function BrowserText(props: TextProps): ReactNode {
   const { textShadowColor, textShadowRadius, ...style } = getScaledStyle(props);
   const isMirrored = style.writingDirection === 'rtl' && style.textAlign === 'left';
+  if (FONT_SCALE === 1 && !isMirrored && !textShadowColor) return <Text {...props} />;
   const browserStyle = {
     ...style,
     textAlign: isMirrored ? 'right' : style.textAlign,

@@ -1,4 +1,4 @@
-import { intervalAt } from '../prayer/nextPrayer';
+import { getAdjacentPrayers } from '../prayer/nextPrayer';
 import type { PrayerTime, Timetable } from '../prayer/timetable';
 import type { CivilDate } from '../time/civilDate';
 import { DAY, type Instant } from '../time/instant';
@@ -31,8 +31,8 @@ export function getRoundId(
   if (category === 'afterPrayer') {
     // The nearest time of `athan.prayer`, because an adjustment can have moved it since the alert.
     const { previous } = athan
-      ? intervalAt(timetable, athan.at + HALF_DAY, [athan.prayer])
-      : intervalAt(timetable, now);
+      ? getAdjacentPrayers(timetable, athan.at + HALF_DAY, [athan.prayer])
+      : getAdjacentPrayers(timetable, now);
     return `${previous.prayer}.${previous.date}`;
   }
   // Bedtime falls on either side of midnight, so a night runs from noon to noon.

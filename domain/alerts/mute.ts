@@ -1,4 +1,4 @@
-import { intervalAt } from '../prayer/nextPrayer';
+import { getAdjacentPrayers } from '../prayer/nextPrayer';
 import type { Timetable } from '../prayer/timetable';
 import { DAY, HOUR, type Instant } from '../time/instant';
 
@@ -15,7 +15,7 @@ export interface Mute {
 const DURATIONS = { oneHour: HOUR, threeHours: 3 * HOUR } as const;
 
 function getNextFajr(timetable: Timetable, after: Instant): Instant {
-  return intervalAt(timetable, after, ['fajr']).next.at;
+  return getAdjacentPrayers(timetable, after, ['fajr']).next.at;
 }
 
 /** An alert at this instant sounds. If Fajr moves before `until`, the end moves with it. */

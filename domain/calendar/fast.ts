@@ -1,4 +1,4 @@
-import { intervalAt } from '../prayer/nextPrayer';
+import { getAdjacentPrayers } from '../prayer/nextPrayer';
 import type { PrayerDay, PrayerTime, Timetable } from '../prayer/timetable';
 import { type Instant, MINUTE } from '../time/instant';
 import type { HijriCalendar } from './hijriCalendar';
@@ -29,6 +29,6 @@ export function getNextFastTime(
   calendar: HijriCalendar,
   now: Instant,
 ): PrayerTime | null {
-  const { next } = intervalAt(timetable, now, ['fajr', 'maghrib']);
+  const { next } = getAdjacentPrayers(timetable, now, ['fajr', 'maghrib']);
   return calendar.isRamadan(next.date) ? next : null;
 }

@@ -1,31 +1,39 @@
-import { addDays, daysFrom } from '../time/civilDate';
+import { addDays } from '../time/civilDate';
 import type { Instant } from '../time/instant';
 import { dateAt } from '../time/zone';
 import { FIVE_PRAYERS, type Prayer } from './prayers';
 import type { PrayerTime, Timetable } from './timetable';
 
-export interface Interval {
+export interface AdjacentPrayers {
   previous: PrayerTime;
   next: PrayerTime;
 }
 
 /**
- * The times on either side of `now`. Yesterday counts too: far north, Maghrib and Isha can fall
- * after midnight. Times are sorted, since adjustments can make two of them change places.
+ * Returns the times on either side of `now`. It includes yesterday, because Maghrib and Isha can
+ * fall after midnight at high latitudes, and assumes no order, because adjustments can swap times.
  */
-export function intervalAt(
+export function getAdjacentPrayers(
   timetable: Timetable,
   now: Instant,
   prayers: readonly Prayer[] = FIVE_PRAYERS,
-): Interval {
+): AdjacentPrayers {
   const today = dateAt(now, timetable.zone);
-  for (const reach of [1, 3]) {
-    const times = daysFrom(addDays(today, -reach), 2 * reach + 1)
-      .flatMap((date) => prayers.map((prayer) => timetable.day(date)[prayer]))
-      .sort((a, b) => a.at - b.at);
-    const index = times.findIndex((time) => time.at > now);
-    const [previous, next] = [times[index - 1], times[index]];
+  let previous: PrayerTime | undefined;
+  let next: PrayerTime | undefined;
+  for (const dayOffsets of [
+    [-1, 0, 1],
+    [-3, -2, 2, 3],
+  ]) {
+    for (const dayOffset of dayOffsets) {
+      const day = timetable.day(addDays(today, dayOffset));
+      for (const prayer of prayers) {
+        const time = day[prayer];
+        if (time.at <= now && (!previous || time.at >= previous.at)) previous = time;
+        if (time.at > now && (!next || time.at < next.at)) next = time;
+      }
+    }
     if (previous && next) return { previous, next };
   }
-  throw new RangeError('The timetable has a gap of days');
+  throw new RangeError(`No ${prayers.join(' or ')} time within three days of ${today}`);
 }

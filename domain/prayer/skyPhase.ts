@@ -1,5 +1,5 @@
 import { type Instant, MINUTE } from '../time/instant';
-import { intervalAt } from './nextPrayer';
+import { getAdjacentPrayers } from './nextPrayer';
 import type { Timetable } from './timetable';
 
 export type SkyPhase = 'dawn' | 'day' | 'dusk' | 'night';
@@ -16,7 +16,12 @@ export const SKY_FROM = {
 const SUNSET_GLOW = 30 * MINUTE;
 
 export function skyPhaseAt(timetable: Timetable, now: Instant): SkyPhase {
-  const { previous, next } = intervalAt(timetable, now, ['fajr', 'sunrise', 'maghrib', 'isha']);
+  const { previous, next } = getAdjacentPrayers(timetable, now, [
+    'fajr',
+    'sunrise',
+    'maghrib',
+    'isha',
+  ]);
   const glowing = next.prayer === 'maghrib' && next.at - now <= SUNSET_GLOW;
   return glowing ? 'dusk' : SKY_FROM[previous.prayer];
 }

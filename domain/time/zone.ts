@@ -38,13 +38,27 @@ export function isKnownZone(name: string): boolean {
   }
 }
 
-/** How far the zone's clocks are ahead of UTC, in milliseconds. */
-export function offsetAt(instant: Instant, zone: Zone): number {
+function readOffset(instant: Instant, zone: Zone): number {
   const [month = NaN, day, year = NaN, hour = NaN, minute] = numbersIn(
     formatterFor(zone).format(instant),
   );
   // Android may print midnight as 24.
   return Date.UTC(year, month - 1, day, hour % 24, minute) - Math.floor(instant / MINUTE) * MINUTE;
+}
+
+const getMidnightOffsetReader = memoize((zone: Zone) =>
+  memoize((dayNumber: number) => readOffset(dayNumber * DAY, zone)),
+);
+
+/**
+ * Returns how far the zone's clocks are ahead of UTC, in milliseconds. Intl is a native call on a
+ * phone, so it is asked once for each UTC day, unless the offset changes on that day.
+ */
+export function offsetAt(instant: Instant, zone: Zone): number {
+  const getMidnightOffset = getMidnightOffsetReader(zone);
+  const dayNumber = Math.floor(instant / DAY);
+  const offset = getMidnightOffset(dayNumber);
+  return offset === getMidnightOffset(dayNumber + 1) ? offset : readOffset(instant, zone);
 }
 
 export function dateAt(instant: Instant, zone: Zone): CivilDate {

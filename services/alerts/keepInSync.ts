@@ -8,10 +8,11 @@ import { ALERT_RECORD_NAMES, getAlertRecords } from './alertRecords';
 /** Longer than a held stepper's repeat interval, so that its changes cause one run. */
 export const DEBOUNCE_MS = 200;
 
-/** Syncs now, and again whenever the plan may have changed while the app runs. */
+/** Syncs at startup, and again whenever the plan may have changed while the app runs. */
 export function keepInSync(services: AppServices): Unsubscribe {
   const { store, sync, device, clock } = services;
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
+  let startupTimer: ReturnType<typeof setTimeout> | undefined;
   let lastRun = { at: 0, zone: '' };
 
   function runSync(): void {
@@ -50,8 +51,13 @@ export function keepInSync(services: AppServices): Unsubscribe {
     clock.onJump(() => device.isForeground() && runSync()),
   ];
 
-  handleAppOpen();
+  // The first run follows the first frame, so that it does not delay Home.
+  const firstFrame = requestAnimationFrame(() => {
+    startupTimer = setTimeout(handleAppOpen);
+  });
   return () => {
+    cancelAnimationFrame(firstFrame);
+    clearTimeout(startupTimer);
     clearTimeout(debounceTimer);
     clearInterval(pollTimer);
     subscriptions.forEach((unsubscribe) => unsubscribe());

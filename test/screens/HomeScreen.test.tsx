@@ -7,7 +7,7 @@ import { advanceTimers, pressControl, renderApp } from '@/test/support/renderApp
 
 const clockBoardSpy = jest.spyOn(clockBoardModule, 'ClockBoard');
 const wallClockSpy = jest.spyOn(wallClockModule, 'WallClock');
-const intervalAtSpy = jest.spyOn(nextPrayerModule, 'intervalAt');
+const getAdjacentPrayersSpy = jest.spyOn(nextPrayerModule, 'getAdjacentPrayers');
 let services;
 
 async function advanceSeconds(secondCount) {
@@ -37,7 +37,7 @@ describe('the one-second tick', () => {
   test.each([
     ['WallClock', 3, wallClockSpy],
     ['ClockBoard', 0, clockBoardSpy],
-    ['intervalAt', 0, intervalAtSpy],
+    ['getAdjacentPrayers', 0, getAdjacentPrayersSpy],
   ])('calls %s %d times in three seconds', async (_, expected, spy) => {
     expect(spy).toHaveBeenCalled();
     spy.mockClear();

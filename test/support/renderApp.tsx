@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Mizwala } from '@/app/Mizwala';
 import { nativeUi } from '@/components/native/nativeUi';
-import { createFakeServices } from './services';
+import { createFakeServices, FIRST_FRAME_MS } from './services';
 
 /** Runs pending promises and the timers due within `durationMs`, then flushes React updates. */
 export function advanceTimers(durationMs = 0) {
@@ -13,7 +13,7 @@ export async function renderApp(services = createFakeServices()) {
   jest.useFakeTimers();
   render(<Mizwala services={services} platformUi={nativeUi} />);
   await screen.findByTestId('tab-home', { includeHiddenElements: true });
-  await advanceTimers();
+  await advanceTimers(FIRST_FRAME_MS);
   return services;
 }
 

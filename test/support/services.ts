@@ -7,6 +7,9 @@ import { buildPlace, buildStorageEntries } from './records';
 /** London's Dhuhr on the default test date. */
 export const DHUHR = { id: 'prayer.dhuhr.2027-01-07', fireAt: Date.parse('2027-01-07T12:12Z') };
 
+/** Long enough for the sync that follows the first frame to start. */
+export const FIRST_FRAME_MS = 20;
+
 function createFakeClock(initialTime) {
   const jumpListeners = createListeners();
   let currentTime = initialTime;

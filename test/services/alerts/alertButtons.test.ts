@@ -1,7 +1,7 @@
 import { MINUTE } from '@/domain/time/instant';
 import { handleAlertButton } from '@/services/alerts/alertButtons';
 import { keepInSync } from '@/services/alerts/keepInSync';
-import { createSyncedCore, restartCore } from '@/test/support/services';
+import { createSyncedCore, FIRST_FRAME_MS, restartCore } from '@/test/support/services';
 
 const SUHOOR_ID = 'suhoor.fajr.2027-02-10';
 
@@ -36,7 +36,7 @@ test('"I’m awake" keeps tomorrow’s repeats', async () => {
 test('opening the app cancels this morning’s repeats', async () => {
   await core.sync.run();
   const unsubscribe = keepInSync(core);
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(FIRST_FRAME_MS);
   unsubscribe();
   expect(countRepeats(SUHOOR_ID)).toBe(0);
 });

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '@/domain/time/instant';
 import { startMute } from '@/services/actions/alerts';
 import { keepInSync, DEBOUNCE_MS } from '@/services/alerts/keepInSync';
-import { createSyncedCore, updateSettings } from '@/test/support/services';
+import { createSyncedCore, FIRST_FRAME_MS, updateSettings } from '@/test/support/services';
 
 let core, runSpy, unsubscribe;
 
@@ -9,7 +9,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   core = await createSyncedCore();
   unsubscribe = keepInSync(core);
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(FIRST_FRAME_MS);
   runSpy = jest.spyOn(core.sync, 'run');
 });
 

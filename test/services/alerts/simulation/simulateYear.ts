@@ -1,4 +1,4 @@
-import { intervalAt } from '@/domain/prayer/nextPrayer';
+import { getAdjacentPrayers } from '@/domain/prayer/nextPrayer';
 import { createTimetable } from '@/domain/prayer/timetable';
 import { DAY, HOUR, MINUTE, SECOND } from '@/domain/time/instant';
 import { markAwake } from '@/services/actions/alerts';
@@ -25,7 +25,7 @@ function applyStep(records, step, now) {
 function getNextOpeningTime(records, step, now) {
   const openingTime = now + step.closedMinutes * MINUTE;
   if (step.minutesFromPrayer === null) return openingTime;
-  const { next } = intervalAt(
+  const { next } = getAdjacentPrayers(
     createTimetable(records.place, records.settings),
     openingTime + 10 * MINUTE,
   );
