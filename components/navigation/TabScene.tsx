@@ -1,12 +1,14 @@
-import { useNavigationState, useRoute } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { createContext, type PropsWithChildren, type ReactNode, use } from 'react';
 import { Freeze } from 'react-freeze';
 import { ScreenBoundary } from './ScreenBoundary';
 
+/** The selected route's key. `useNavigationState` misses a tab that is selected through params. */
+export const SelectedTabContext = createContext<string | undefined>(undefined);
+
 /** Suspends rendering while another tab is selected. The tab keeps its state. */
 export function TabScene({ children }: PropsWithChildren): ReactNode {
-  const { key } = useRoute();
-  const isSelected = useNavigationState((state) => state.routes[state.index]?.key === key);
+  const isSelected = useRoute().key === use(SelectedTabContext);
   return (
     <Freeze freeze={!isSelected}>
       <ScreenBoundary>{children}</ScreenBoundary>

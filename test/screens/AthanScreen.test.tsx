@@ -124,3 +124,11 @@ test('a tap that Android replays after a restart is ignored', async () => {
   await renderApp({ ...services });
   expect(screen.queryByTestId('athan-screen')).toBeNull();
 });
+
+test('a tap on an early reminder shows Home from another tab', async () => {
+  await launchApp({ prayerAlerts: { dhuhr: { preMinutes: 10 } } });
+  await pressControl('Settings', 'tab');
+  await fireAlarm('pre.dhuhr.2027-01-07');
+  await tapAlert('pre.dhuhr.2027-01-07');
+  expect(screen.getByTestId('next-prayer')).toHaveAccessibleName('Dhuhr in 10 minutes');
+});
