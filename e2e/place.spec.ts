@@ -72,7 +72,7 @@ test.describe('after travel from New York to Istanbul', () => {
   });
 
   test('a declined position is not offered again', async ({ page }) => {
-    await getButton(page, 'Not now').click();
+    await page.getByRole('alert').getByRole('button', { name: 'Not now' }).click();
     await launchApp(page, { position: '21.39,39.86' });
     await expect(page.getByRole('alert')).toContainText('Makkah');
     await resumeAtPosition(page, ISTANBUL);
