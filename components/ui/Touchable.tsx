@@ -19,8 +19,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 /** Under every control: a role, a thumb-sized target, and a visible press. */
 export function Touchable({ style, isSingleUse, onPress, ...props }: TouchableProps): ReactNode {
   function handlePress(event: GestureResponderEvent): void {
-    if (event && isSecondTap(event)) return;
-    if (event && isSingleUse) guardAgainstSecondTap(event);
+    if (isSecondTap(event)) return;
+    if (isSingleUse) guardAgainstSecondTap(event);
     onPress?.(event);
   }
 

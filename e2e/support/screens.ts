@@ -81,6 +81,16 @@ export async function visitAllScreens(page: Page, { messages, fontScale = 1 }, o
     await clickBack();
   }
 
+  await clickButton(messages.mosque.title);
+  await reportScreen('mosque', messages.mosque.privacy);
+  await clickButton(messages.mosque.import.title);
+  await reportScreen('mosque-import', messages.mosque.import.help);
+  await clickBack();
+  await clickButton(messages.mosque.match.title);
+  await reportScreen('mosque-match', messages.common.continue);
+  await clickBack();
+  await clickBack();
+
   await clickButton(messages.health.title);
   await reportScreen('alert-health', messages.health.clear);
   await clickButton(messages.health.pending);
