@@ -27,6 +27,8 @@ const WINDOW_RADIUS = 3;
 const MAX_DEVIATION_MINUTES = 4.5;
 /** A row with this many faulty starts is shifted or belongs to another day. */
 const MAX_FAULTS_PER_ROW = 3;
+/** In a sparse column a blank repeats the time above, until the column seems to have been abandoned. */
+const MAX_REPEATED_BLANK_DAYS = 15;
 
 function rejectCell(checked: CheckedRow, role: TimeRole, prayer: Prayer, fault: CellFault): void {
   checked.times[role][prayer] = null;
@@ -102,13 +104,14 @@ function readCongregations(
   column: ColumnProfile,
 ): void {
   const nextPrayer = PRAYERS[PRAYERS.indexOf(prayer) + 1];
-  let lastFilledTimes: DatedRow['times'] = [];
+  const maxBlankDays = isSparse(column) ? MAX_REPEATED_BLANK_DAYS : 0;
+  let lastFilledRow: DatedRow | null = null;
   for (const checkedRow of checkedRows) {
     const { row, times } = checkedRow;
     const cell = row.cells[column.index] ?? '';
-    // In a sparse column a blank cell repeats the time above it.
-    if (cell !== '' || !isSparse(column)) lastFilledTimes = row.times;
-    const minutes = readWholeMinutes({ ...row, times: lastFilledTimes }, column, prayer);
+    if (cell !== '') lastFilledRow = row;
+    if (!lastFilledRow || row.day - lastFilledRow.day > maxBlankDays) continue;
+    const minutes = readWholeMinutes({ ...row, times: lastFilledRow.times }, column, prayer);
     if (minutes === null) {
       if (/\d/.test(cell)) rejectCell(checkedRow, 'congregation', prayer, 'unreadable');
       continue;
