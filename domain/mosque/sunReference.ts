@@ -4,13 +4,10 @@ import { interpolate } from '../prayer/interpolate';
 import type { CalculatedTime } from '../prayer/methodDay';
 import type { Prayer } from '../prayer/prayers';
 import { POLAR_FALLBACK_LATITUDE } from '../prayer/sun';
-import { utcDateOf } from '../time/civilDate';
 import { DAY, MINUTE } from '../time/instant';
 import { offsetAt } from '../time/zone';
 import { resolveHalfDay } from './clockTime';
-
-/** Days since 1970-01-01. */
-export type EpochDay = number;
+import { type EpochDay, toCivilDate } from './epochDay';
 
 /** The sun on one day with no method's margins, in minutes from that day's UTC midnight. */
 export interface SunTimes {
@@ -52,7 +49,7 @@ export function createSunReference(site: Site): SunReference {
   }
 
   const getSample = memoize((day: EpochDay): SunTimes => {
-    const date = utcDateOf(day * DAY);
+    const date = toCivilDate(day);
     const times = shafi.calculateDay(date);
     const toMinutes = ({ at }: CalculatedTime): number => (at - day * DAY) / MINUTE;
     const daylight = toMinutes(times.maghrib) - toMinutes(times.sunrise);

@@ -45,18 +45,25 @@ export function formatSheetXml(rows: readonly (readonly string[])[]): string {
 export function buildWorkbook(rowsXmlByName: Record<string, string>): Uint8Array {
   const sheets = Object.entries(rowsXmlByName);
   const sheetType = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet';
-  const names = sheets.map(([name], index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="r${index}"/>`);
+  const names = sheets.map(
+    ([name], index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="r${index}"/>`,
+  );
   const relationships = sheets.map(
-    (_, index) => `<Relationship Id="r${index}" Type="${sheetType}" Target="worksheets/${index}.xml"/>`,
+    (_, index) =>
+      `<Relationship Id="r${index}" Type="${sheetType}" Target="worksheets/${index}.xml"/>`,
   );
   const styles = [0, 14, 20].map((formatId) => `<xf numFmtId="${formatId}"/>`);
   const parts: Record<string, Uint8Array> = {
     'xl/workbook.xml': strToU8(`<workbook><sheets>${names.join('')}</sheets></workbook>`),
-    'xl/_rels/workbook.xml.rels': strToU8(`<Relationships>${relationships.join('')}</Relationships>`),
+    'xl/_rels/workbook.xml.rels': strToU8(
+      `<Relationships>${relationships.join('')}</Relationships>`,
+    ),
     'xl/styles.xml': strToU8(`<styleSheet><cellXfs>${styles.join('')}</cellXfs></styleSheet>`),
   };
   sheets.forEach(([, rowsXml], index) => {
-    parts[`xl/worksheets/${index}.xml`] = strToU8(`<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`);
+    parts[`xl/worksheets/${index}.xml`] = strToU8(
+      `<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`,
+    );
   });
   return zipSync(parts);
 }

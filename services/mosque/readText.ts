@@ -16,7 +16,7 @@ const MAX_LINE_LENGTH = 5000;
 
 /** Papa's own guess reads only the first lines, which are often titles. */
 function findDelimiter(lines: readonly string[]): string | undefined {
-  const dataLines = lines.filter((line) => /\d/.test(line));
+  const dataLines = lines.filter((line) => /[\d٠-٩۰-۹]/.test(line));
   return DELIMITERS.find((delimiter) => {
     const isSplit = (line: string): boolean =>
       line.split(delimiter, MIN_CELLS_PER_LINE).length === MIN_CELLS_PER_LINE;

@@ -1,8 +1,8 @@
 import type { Site } from '../../prayer/calculator';
 import type { AsrSchool } from '../../prayer/conventions';
 import { PRAYERS } from '../../prayer/prayers';
-import { type CivilDate, utcDateOf } from '../../time/civilDate';
-import { DAY } from '../../time/instant';
+import type { CivilDate } from '../../time/civilDate';
+import { toCivilDate } from '../epochDay';
 import { getShare, sampleEvenly } from '../statistics';
 import { createSunReference } from '../sunReference';
 import type { TableDay } from '../table';
@@ -122,8 +122,8 @@ function analyzeSheet(
   if (dates.startDayOptions) {
     return {
       status: 'needsStartDate',
-      options: dates.startDayOptions.map((day) => utcDateOf(day * DAY)),
-      bestOption: utcDateOf((dates.days[0] ?? 0) * DAY),
+      options: dates.startDayOptions.map(toCivilDate),
+      bestOption: toCivilDate(dates.days[0] ?? 0),
     };
   }
   return {

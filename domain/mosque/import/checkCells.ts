@@ -1,7 +1,8 @@
 import { byPrayer, type Prayer, PRAYERS } from '../../prayer/prayers';
 import { isPlausibleCongregation, isPlausibleStart } from '../plausibility';
 import { getMedian } from '../statistics';
-import { type EpochDay, getSolarEvent } from '../sunReference';
+import type { EpochDay } from '../epochDay';
+import { getSolarEvent } from '../sunReference';
 import type { TableDay, TimeRole } from '../table';
 import type { ColumnProfile } from './columnProfile';
 import { isSparse } from './congregationColumns';
@@ -51,12 +52,23 @@ function continuesTrend(point: Point, near?: Point, far?: Point): boolean {
 }
 
 /** A median passes a lasting step, such as a later Isha through Ramadan, but not a spike. */
-function isOutlier(point: Point, index: number, points: readonly Point[]): boolean {
-  if (continuesTrend(point, points[index - 1], points[index - 2])) return false;
-  if (continuesTrend(point, points[index + 1], points[index + 2])) return false;
+function isFarFromMedian(point: Point, index: number, points: readonly Point[]): boolean {
   const window = points.slice(Math.max(0, index - WINDOW_RADIUS), index + WINDOW_RADIUS + 1);
   const median = getMedian(window.map(({ sunOffset }) => sunOffset));
   return Math.abs(point.sunOffset - median) > MAX_DEVIATION_MINUTES;
+}
+
+function findOutliers(points: readonly Point[]): Set<Point> {
+  const outliers = new Set(points.filter(isFarFromMedian));
+  for (const sequence of [points, [...points].reverse()]) {
+    const accepted: Point[] = [];
+    for (const point of sequence) {
+      if (outliers.has(point) && !continuesTrend(point, accepted.at(-1), accepted.at(-2))) continue;
+      outliers.delete(point);
+      accepted.push(point);
+    }
+  }
+  return outliers;
 }
 
 function readStarts(
@@ -66,6 +78,8 @@ function readStarts(
 ): void {
   // The user may choose a fixed time as the start, such as a Dhuhr at 13:00 all year.
   const isPlausible = column.isRounded ? isPlausibleCongregation : isPlausibleStart;
+  // Sunrise and sunset jump where the polar day or night begins, and noon does not.
+  const anchor = checkedRows.some(({ row }) => row.sun.isExtreme) ? 'dhuhr' : prayer;
   const points: Point[] = [];
   for (const checkedRow of checkedRows) {
     const { day, sun } = checkedRow.row;
@@ -74,12 +88,12 @@ function readStarts(
       rejectCell(checkedRow, 'start', prayer, 'unreadable');
     } else if (isPlausible(minutes, prayer, sun)) {
       checkedRow.times.start[prayer] = minutes;
-      points.push({ checkedRow, day, sunOffset: minutes - getSolarEvent(prayer, sun) });
+      points.push({ checkedRow, day, sunOffset: minutes - getSolarEvent(anchor, sun) });
     } else {
       rejectCell(checkedRow, 'start', prayer, 'farFromSun');
     }
   }
-  for (const { checkedRow } of points.filter(isOutlier)) {
+  for (const { checkedRow } of findOutliers(points)) {
     rejectCell(checkedRow, 'start', prayer, 'farFromAdjacentDays');
   }
 }

@@ -1,8 +1,8 @@
 import type { Range } from '../../range';
-import { partsOf, utcDateOf } from '../../time/civilDate';
+import { partsOf } from '../../time/civilDate';
 import { DAY } from '../../time/instant';
 import { getShare, listRange } from '../statistics';
-import type { EpochDay } from '../sunReference';
+import { type EpochDay, toCivilDate } from '../epochDay';
 import type { TimeGrid } from './timeGrid';
 import { createMonthFinder } from './vocabulary';
 
@@ -33,7 +33,7 @@ const MAX_NUMBERS_PER_CELL = 8;
 const EXCEL_EPOCH_SERIAL = 25569;
 
 /** Returns null if the date does not exist. */
-export function toEpochDay(year: number, month: number, day: number): EpochDay | null {
+export function createEpochDay(year: number, month: number, day: number): EpochDay | null {
   const midnight = Date.UTC(year, month - 1, day);
   const exists = month >= 1 && month <= 12 && day >= 1 && midnight < Date.UTC(year, month, 1);
   return exists && year >= YEAR_RANGE.min && year <= YEAR_RANGE.max ? midnight / DAY : null;
@@ -42,7 +42,7 @@ export function toEpochDay(year: number, month: number, day: number): EpochDay |
 /** Also splits 20270105 and an Excel serial date into year, month and day. */
 function parseNumbers(cell: string): number[] {
   if (/^[3-6]\d{4}(?:\.0+)?$/.test(cell)) {
-    const { year, month, day } = partsOf(utcDateOf((Number(cell) - EXCEL_EPOCH_SERIAL) * DAY));
+    const { year, month, day } = partsOf(toCivilDate(Number(cell) - EXCEL_EPOCH_SERIAL));
     return [year, month, day];
   }
   const digitGroups = /^(\d{4})(\d\d)(\d\d)$/.exec(cell)?.slice(1) ?? cell.match(/\d+/g) ?? [];

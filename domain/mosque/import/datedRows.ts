@@ -1,7 +1,8 @@
 import type { Prayer } from '../../prayer/prayers';
 import { followsSun } from '../plausibility';
 import { findMinimum } from '../statistics';
-import { type EpochDay, type SunReference, type SunTimes, toUtcMinutes } from '../sunReference';
+import type { EpochDay } from '../epochDay';
+import { type SunReference, type SunTimes, toUtcMinutes } from '../sunReference';
 import type { GridRow } from './timeGrid';
 
 export interface DatedRow extends GridRow {
@@ -35,13 +36,14 @@ export function readUtcMinutes(row: DatedRow, columnIndex: number, prayer: Praye
 /** Returns the shift at which the most solar events have a cell. A tie keeps `previousShift`. */
 function findClockShift(row: GridRow, sun: SunTimes, previousShift: number): number {
   const times = row.times.filter((time) => typeof time === 'number');
+  const prayers: readonly Prayer[] = sun.isExtreme ? ['dhuhr'] : SOLAR_PRAYERS;
   const countEvents = (shift: number): number =>
-    SOLAR_PRAYERS.filter((prayer) =>
+    prayers.filter((prayer) =>
       times.some((time) => followsSun(toUtcMinutes(time - shift, prayer, sun), prayer, sun)),
     ).length;
-  if (countEvents(0) === SOLAR_PRAYERS.length) return 0;
+  if (countEvents(0) === prayers.length) return 0;
   const shift = findMinimum([previousShift, ...CLOCK_SHIFTS], (value) => -countEvents(value)) ?? 0;
-  return countEvents(shift) >= 3 ? shift : 0;
+  return countEvents(shift) > prayers.length / 2 ? shift : 0;
 }
 
 export function attachDates(

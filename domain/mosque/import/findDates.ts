@@ -1,7 +1,7 @@
-import { type CivilDate, partsOf, utcDateOf, utcMidnight } from '../../time/civilDate';
-import { DAY } from '../../time/instant';
+import { type CivilDate, partsOf } from '../../time/civilDate';
 import { findMinimum, getShare, getSteps, listRange, omitNulls } from '../statistics';
-import type { EpochDay, SunReference } from '../sunReference';
+import { type EpochDay, toCivilDate, toEpochDay } from '../epochDay';
+import type { SunReference } from '../sunReference';
 import { type DateReading, findDayFields, readDateFields } from './dateFields';
 import { listImpliedDateReadings } from './impliedDates';
 import { measureSunDistance } from './sunDistance';
@@ -43,7 +43,7 @@ function getRowOffsets({ rows, fields }: DateSources): number[] {
 /** Returns the one reading, or the one in the month of `today`. Undefined leaves it to the user. */
 function breakTie(readings: readonly DateReading[], today: CivilDate): DateReading | undefined {
   const isInCurrentMonth = ({ days }: DateReading): boolean =>
-    partsOf(utcDateOf((days[0] ?? 0) * DAY)).month === partsOf(today).month;
+    partsOf(toCivilDate(days[0] ?? 0)).month === partsOf(today).month;
   const isUnanimous = (group: readonly DateReading[]): boolean =>
     new Set(group.map(({ days }) => days.join())).size === 1;
   return [readings, readings.filter(isInCurrentMonth)].find(isUnanimous)?.[0];
@@ -51,7 +51,7 @@ function breakTie(readings: readonly DateReading[], today: CivilDate): DateReadi
 
 /** Day numbers that reach no month's end could be any count of days. */
 function isMonthEnd(day: EpochDay | null): boolean {
-  return day !== null && /-01$|-02-29$/.test(utcDateOf((day + 1) * DAY));
+  return day !== null && /-01$|-02-29$/.test(toCivilDate(day + 1));
 }
 
 export function findDates(grid: TimeGrid, { getSun, today, startDate }: DateSearch): FoundDates {
@@ -74,7 +74,7 @@ export function findDates(grid: TimeGrid, { getSun, today, startDate }: DateSear
   const findBestStart = (centre: EpochDay, radius: number, step: number): EpochDay =>
     findMinimum(listRange(centre - radius, centre + radius, step), measureStart) ?? centre;
   // The search is centred so that the table's middle row lies within half a year of today.
-  const centreDay = utcMidnight(today) / DAY - Math.floor(grid.rows.length / 2);
+  const centreDay = toEpochDay(today) - Math.floor(grid.rows.length / 2);
   const coarseStart = findBestStart(centreDay, 180, COARSE_STEP_DAYS);
   const bestStart = findBestStart(coarseStart, COARSE_STEP_DAYS, 1);
   const bestDistance = measureStart(bestStart);
@@ -102,9 +102,7 @@ export function findDates(grid: TimeGrid, { getSun, today, startDate }: DateSear
   const startDayOptions = listRange(bestStart - 15, bestStart + 15).filter(
     (day) => Math.abs(day - bestStart) <= 3 || measureStart(day) <= bestDistance + TIE_DISTANCE,
   );
-  const chosenDay = startDayOptions.find(
-    (day) => startDate && day * DAY === utcMidnight(startDate),
-  );
+  const chosenDay = startDayOptions.find((day) => toCivilDate(day) === startDate);
   return {
     days: rowOffsets.map((offset) => (chosenDay ?? bestStart) + offset),
     hasYear: true,

@@ -1,6 +1,6 @@
 import { wrap } from '../../range';
 import { listRange } from '../statistics';
-import { type DateField, type DateReading, findDayFields, toEpochDay } from './dateFields';
+import { type DateField, type DateReading, findDayFields, createEpochDay } from './dateFields';
 import { createMonthFinder, mentionsRamadan } from './vocabulary';
 import { combineDates, type DateSources, isDateSequence } from './writtenDates';
 
@@ -55,8 +55,8 @@ function listDayNumberReadings(sources: DateSources, dayField: DateField): DateR
 
 /** A table with no dates has a reading only if it has one row for each day of a year. */
 function listWholeYearReadings({ rows, leapYear }: DateSources): DateReading[] {
-  const firstDay = toEpochDay(leapYear, 1, 1) ?? 0;
-  const leapDay = toEpochDay(leapYear, 2, 29);
+  const firstDay = createEpochDay(leapYear, 1, 1) ?? 0;
+  const leapDay = createEpochDay(leapYear, 2, 29);
   const days = listRange(firstDay, firstDay + 365).filter(
     (day) => day !== leapDay || rows.length === 366,
   );

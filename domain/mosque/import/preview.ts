@@ -1,18 +1,10 @@
 import { byPrayer, type Prayer, PRAYERS } from '../../prayer/prayers';
-import { type CivilDate, utcDateOf } from '../../time/civilDate';
-import { DAY } from '../../time/instant';
+import type { CivilDate } from '../../time/civilDate';
 import { getTableCoverage, type TableCoverage } from '../coverage';
-import { listRange } from '../statistics';
-import type { EpochDay } from '../sunReference';
-import {
-  EMPTY_DAY,
-  encodeTableDay,
-  type MosqueTable,
-  type TableDay,
-  TIME_ROLES,
-  type TimeRole,
-} from '../table';
+import { toCivilDate } from '../epochDay';
+import { type MosqueTable, type TableDay, TIME_ROLES, type TimeRole } from '../table';
 import type { Analysis } from './analyze';
+import { buildTable } from './buildTable';
 import { type CellFault, checkCells, type CheckedRow } from './checkCells';
 import type { ColumnProfile } from './columnProfile';
 import type { TimeColumn } from './timeGrid';
@@ -61,42 +53,6 @@ export interface ImportPreview {
 /** The most days on which two years' DST dates differ, summed over spring and autumn. */
 const MAX_DST_DRIFT_DAYS = 16;
 
-function toDate(day: EpochDay): CivilDate {
-  return utcDateOf(day * DAY);
-}
-
-/** A table made for a common year gets its 29 February from the days on either side. */
-function interpolateLeapDay(before: TableDay<number>, after: TableDay<number>): TableDay<number> {
-  const start = byPrayer((prayer) => {
-    const [first, second] = [before.start[prayer], after.start[prayer]];
-    return first === null || second === null ? null : Math.ceil((first + second) / 2);
-  });
-  const congregation = byPrayer((prayer) => {
-    const minutes = before.congregation[prayer];
-    return minutes === null ? null : Math.max(minutes, start[prayer] ?? minutes);
-  });
-  return { start, congregation };
-}
-
-function buildTable(checkedRows: readonly CheckedRow[], repeatsYearly: boolean): MosqueTable {
-  const timesByDay = new Map(checkedRows.map(({ row, times }) => [row.day, times]));
-  const firstDay = checkedRows[0]?.row.day ?? 0;
-  const lastDay = checkedRows.at(-1)?.row.day ?? 0;
-
-  function encodeDay(day: EpochDay): string {
-    const times = timesByDay.get(day);
-    if (times) return encodeTableDay(times);
-    const [before, after] = [timesByDay.get(day - 1), timesByDay.get(day + 1)];
-    const isLeapDay = repeatsYearly && toDate(day).endsWith('-02-29');
-    return isLeapDay && before && after
-      ? encodeTableDay(interpolateLeapDay(before, after))
-      : EMPTY_DAY;
-  }
-
-  const encodedDays = listRange(firstDay, lastDay).map(encodeDay).join('');
-  return { kind: 'table', firstDate: toDate(firstDay), repeatsYearly, encodedDays };
-}
-
 function listDoubtfulCells(
   { misdatedRows, conflictingRows }: Analysis,
   checkedRows: readonly CheckedRow[],
@@ -118,7 +74,7 @@ function listDoubtfulCells(
       rowNumber: row.rowNumber,
       text: row.cells[columns[role][prayer]?.index ?? -1] ?? '',
       fault,
-      date: toDate(row.day),
+      date: toCivilDate(row.day),
       slot: { role, prayer },
     })),
   );
@@ -146,37 +102,55 @@ function listTableWarnings(
   return warnings;
 }
 
+function applyOverrides(analysis: Analysis, overrides: ColumnOverrides): TableDay<ColumnProfile> {
+  function getColumn(
+    role: TimeRole,
+    prayer: Prayer,
+    taken: readonly unknown[] = [],
+  ): ColumnProfile | null {
+    const override = overrides[`${role}.${prayer}`];
+    if (override !== undefined)
+      return analysis.columns.find(({ index }) => index === override) ?? null;
+    const column = analysis.choices[role][prayer]?.column;
+    return column && !taken.includes(column) ? column : null;
+  }
+
+  const start = byPrayer((prayer) => getColumn('start', prayer));
+  const congregation = byPrayer((prayer) =>
+    getColumn('congregation', prayer, Object.values(start)),
+  );
+  return { start, congregation };
+}
+
+/** Lists what is uncertain about the columns that the user has not chosen. */
+function reviewChoices(
+  { choices }: Analysis,
+  overrides: ColumnOverrides,
+): Pick<ImportPreview, 'questions' | 'warnings'> {
+  const questions: ColumnPair[] = [];
+  const warnings: ImportWarning[] = [];
+  for (const role of TIME_ROLES) {
+    for (const prayer of PRAYERS) {
+      if (overrides[`${role}.${prayer}`] !== undefined) continue;
+      const choice = choices[role][prayer];
+      if (!choice && role === 'start') warnings.push({ kind: 'missingPrayer', prayer });
+      if (!choice?.alternative) continue;
+      const pair = { role, prayer, column: choice.column, alternative: choice.alternative };
+      if (choice.isAmbiguous) questions.push(pair);
+      else warnings.push({ kind: 'twoColumns', ...pair });
+    }
+  }
+  return { questions, warnings };
+}
+
 /** Builds the table that saving would store, with everything that the user should check first. */
 export function buildPreview(
   analysis: Analysis,
   overrides: ColumnOverrides,
   today: CivilDate,
 ): ImportPreview {
-  const columns: TableDay<ColumnProfile> = {
-    start: byPrayer(() => null),
-    congregation: byPrayer(() => null),
-  };
-  const questions: ColumnPair[] = [];
-  const columnWarnings: ImportWarning[] = [];
-  for (const role of TIME_ROLES) {
-    for (const prayer of PRAYERS) {
-      const override = overrides[`${role}.${prayer}`];
-      const choice = analysis.choices[role][prayer];
-      if (override !== undefined) {
-        columns[role][prayer] = analysis.columns.find(({ index }) => index === override) ?? null;
-      } else if (choice) {
-        const { column, alternative, isAmbiguous } = choice;
-        columns[role][prayer] = column;
-        if (!alternative) continue;
-        const pair = { role, prayer, column, alternative };
-        if (isAmbiguous) questions.push(pair);
-        else columnWarnings.push({ kind: 'twoColumns', ...pair });
-      } else if (role === 'start') {
-        columnWarnings.push({ kind: 'missingPrayer', prayer });
-      }
-    }
-  }
-
+  const columns = applyOverrides(analysis, overrides);
+  const { questions, warnings } = reviewChoices(analysis, overrides);
   const checkedRows = checkCells(analysis.rows, columns);
   const table = buildTable(checkedRows, !analysis.hasYear);
   const coverage = getTableCoverage(table, today);
@@ -185,7 +159,7 @@ export function buildPreview(
     coverage,
     columns,
     questions,
-    warnings: [...listTableWarnings(analysis, coverage, today), ...columnWarnings],
+    warnings: [...listTableWarnings(analysis, coverage, today), ...warnings],
     doubtfulCells: listDoubtfulCells(analysis, checkedRows, columns),
   };
 }

@@ -1,6 +1,7 @@
 import { MINUTES_PER_HALF_DAY } from '../clockTime';
 import { listRange, sampleEvenly } from '../statistics';
-import type { EpochDay, SunReference, SunTimes } from '../sunReference';
+import type { EpochDay } from '../epochDay';
+import type { SunReference, SunTimes } from '../sunReference';
 import type { TimeGrid } from './timeGrid';
 
 /** Publishers' margins lie within MARGIN_SPREAD minutes of these. */

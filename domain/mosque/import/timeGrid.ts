@@ -37,7 +37,10 @@ const BARE_NUMBER = /^\d\d?$/;
 const DECIMAL_NUMBER = /^\d\d?[.,]\d\d?$/;
 
 function normalizeLine(line: Line): Line {
-  const cells = line.map((cell) => normalizeCell(cell.slice(0, MAX_CELL_LENGTH)));
+  const cells = line
+    .map((cell) => normalizeCell(cell.slice(0, MAX_CELL_LENGTH)))
+    // Some exports write day 1 as 1.0, which would read as a time.
+    .map((cell) => (cell.endsWith('.0') ? cell.slice(0, -2) : cell));
   // A lone 2027 is a year, but a line of such numbers holds times.
   const compactCount = cells.filter((cell) => cell.length <= 4 && Number(cell) >= 100).length;
   return compactCount > MIN_TIMES_PER_ROW ? cells.map(expandCompactTime) : cells;

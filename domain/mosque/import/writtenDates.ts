@@ -1,12 +1,12 @@
 import { getShare, getSteps, omitNulls } from '../statistics';
-import type { EpochDay } from '../sunReference';
+import type { EpochDay } from '../epochDay';
 import {
   type DateField,
   type DateReading,
   filterFieldsByRange,
   findDayFields,
   MONTH_RANGE,
-  toEpochDay,
+  createEpochDay,
   YEAR_RANGE,
 } from './dateFields';
 import type { GridRow } from './timeGrid';
@@ -84,7 +84,7 @@ export function combineDates(
   const days = dayField.values.map((day, index) => {
     const year = years ? years[index] : leapYear;
     const month = months[index];
-    return year && month && day ? toEpochDay(year, month, day) : null;
+    return year && month && day ? createEpochDay(year, month, day) : null;
   });
   return { days, hasYear: years !== null };
 }

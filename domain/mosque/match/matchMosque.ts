@@ -3,8 +3,8 @@ import type { CalculationSettings } from '../../prayer/conventions';
 import { byPrayer, type Prayer } from '../../prayer/prayers';
 import { POLAR_FALLBACK_LATITUDE } from '../../prayer/sun';
 import { clamp } from '../../range';
-import { addDays, type CivilDate, utcMidnight } from '../../time/civilDate';
-import { DAY } from '../../time/instant';
+import { addDays, type CivilDate } from '../../time/civilDate';
+import { toEpochDay } from '../epochDay';
 import type { MosqueMatch } from '../mosque';
 import { isPlausibleCongregation, isPlausibleStart } from '../plausibility';
 import { findMinimum } from '../statistics';
@@ -49,7 +49,7 @@ const SUNRISE_MARGIN_MINUTES = { min: 0, max: 4 };
 const SOLAR_OFFSET_WEIGHT = 0.25;
 
 function getSun(site: Site, date: CivilDate): SunTimes {
-  return createSunReference(site)(utcMidnight(date) / DAY);
+  return createSunReference(site)(toEpochDay(date));
 }
 
 function findQuestion(

@@ -43,7 +43,9 @@ describe('two dawn columns 20 minutes apart', () => {
   const rows = insertColumn(2, (row) => addMinutes(row[1], 20));
 
   test('raise a question', () => {
-    expect(importRows(rows).questions).toMatchObject([{ prayer: 'fajr', column: { index: 1 }, alternative: { index: 2 } }]);
+    expect(importRows(rows).questions).toMatchObject([
+      { prayer: 'fajr', column: { index: 1 }, alternative: { index: 2 } },
+    ]);
   });
 
   test('the column chosen as the start is not also its congregation', () => {

@@ -35,7 +35,12 @@ describe('a table with day numbers only', () => {
   });
 
   test('takes each month and its year from the headings', () => {
-    const imported = importRows([['Ocak 2027'], ...omitMonth(JANUARY), ['أغسطس'], ...omitMonth(AUGUST)]);
+    const imported = importRows([
+      ['Ocak 2027'],
+      ...omitMonth(JANUARY),
+      ['أغسطس'],
+      ...omitMonth(AUGUST),
+    ]);
     expectRows(imported, [...JANUARY, ...AUGUST]);
     expect(imported.table.repeatsYearly).toBe(false);
   });
@@ -75,12 +80,17 @@ describe('a table with no year', () => {
 
   test('follows the clock changes of the year that it is used in', () => {
     // Summer time started on 30 March in 2025, and starts on 28 March in 2027.
-    expect(timetable.day('2027-03-28').dhuhr).toMatchObject({ basis: 'mosque', at: Date.parse('2027-03-28T13:06+01:00') });
+    expect(timetable.day('2027-03-28').dhuhr).toMatchObject({
+      basis: 'mosque',
+      at: Date.parse('2027-03-28T13:06+01:00'),
+    });
     expect(warnings).toEqual([]);
   });
 
   test('has a 29 February between the days on either side', () => {
-    const [before, leapDay, after] = ['02-28', '02-29', '03-01'].map((day) => timetable.day(`2028-${day}`).maghrib);
+    const [before, leapDay, after] = ['02-28', '02-29', '03-01'].map(
+      (day) => timetable.day(`2028-${day}`).maghrib,
+    );
     expect(leapDay.basis).toBe('mosque');
     expect(Math.abs(leapDay.at - (before.at + after.at) / 2)).toBeLessThanOrEqual(30_000);
   });
@@ -92,14 +102,19 @@ test('a table in winter time all year is moved to the local clock, with a warnin
   expect(imported.warnings).toEqual([{ kind: 'clockShift', dayCount: 217 }]);
 });
 
-test.each(['2072-01-10', '2027-01-01', '2027-01-32', ''])('the mistyped date "%s" drops only its row', (date) => {
-  const imported = importRows(JANUARY.with(9, JANUARY[9].with(0, date)));
-  expectRows(imported, JANUARY.toSpliced(9, 1));
-  expect(imported.doubtfulCells).toMatchObject([{ rowNumber: 10, fault: 'date' }]);
-});
+test.each(['2072-01-10', '2027-01-01', '2027-01-32', ''])(
+  'the mistyped date "%s" drops only its row',
+  (date) => {
+    const imported = importRows(JANUARY.with(9, JANUARY[9].with(0, date)));
+    expectRows(imported, JANUARY.toSpliced(9, 1));
+    expect(imported.doubtfulCells).toMatchObject([{ rowNumber: 10, fault: 'date' }]);
+  },
+);
 
 test('the same dates for two towns are refused', () => {
-  expect(analyzeRows([...JANUARY, ...buildRows(READING, '2027-01-01', 31)]).reason).toBe('repeatedDates');
+  expect(analyzeRows([...JANUARY, ...buildRows(READING, '2027-01-01', 31)]).reason).toBe(
+    'repeatedDates',
+  );
 });
 
 test('two months side by side are refused', () => {
@@ -126,7 +141,10 @@ describe('a workbook', () => {
 
   describe('with two sheets for the same days', () => {
     const hanafi = buildRows(LONDON, '2027-01-01', 31, { asrSchool: 'Hanafi' });
-    const sheets = [{ name: 'A', rows: JANUARY }, { name: 'B', rows: hanafi }];
+    const sheets = [
+      { name: 'A', rows: JANUARY },
+      { name: 'B', rows: hanafi },
+    ];
 
     test('names the one that was read', () => {
       expect(importSheets(sheets).warnings).toEqual([{ kind: 'otherSheets', sheetName: 'A' }]);

@@ -24,7 +24,10 @@ export function importSheets(sheets, { overrides = {}, ...options } = {}) {
   if (result.status !== 'analyzed') throw new Error(`Not imported: ${JSON.stringify(result)}`);
   const preview = buildPreview(result, overrides, today);
   const place = { ...site, mosque: createMosque(preview.table) };
-  return { ...preview, timetable: createTimetable(place, { ...DEFAULT_SETTINGS, method: 'Egypt' }) };
+  return {
+    ...preview,
+    timetable: createTimetable(place, { ...DEFAULT_SETTINGS, method: 'Egypt' }),
+  };
 }
 
 export function importRows(rows, options = {}) {

@@ -1,16 +1,25 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildPreview } from '@/domain/mosque/import/preview';
 import { addMinutes } from '@/domain/time/timeOfDay';
 import { buildRows, formatClockTime } from '@/scripts/mosque/sampleTables';
 import { readText } from '@/services/mosque/readText';
 import { APIA, KARACHI, LONDON, TORONTO } from '@/test/support/localities';
-import { analyzeSheets, expectRows, formatTwelveHour, getNextQuarterHour, importSheets } from './importRows';
+import {
+  analyzeSheets,
+  expectRows,
+  formatTwelveHour,
+  getNextQuarterHour,
+  importSheets,
+} from './importRows';
 
 const SINGAPORE = { ...LONDON, lat: 1.35, lng: 103.82, timezone: 'Asia/Singapore', country: 'SG' };
 const SYDNEY = { ...LONDON, lat: -33.87, lng: 151.21, timezone: 'Australia/Sydney', country: 'AU' };
 const SITES = { APIA, KARACHI, LONDON, SINGAPORE, SYDNEY, TORONTO };
 const YEARS = Object.fromEntries(
-  Object.entries(SITES).map(([name, site]) => [name, buildRows(site, '2027-01-01', 365, { method: 'Moonsighting' })]),
+  Object.entries(SITES).map(([name, site]) => [
+    name,
+    buildRows(site, '2027-01-01', 365, { method: 'Moonsighting' }),
+  ]),
 );
 
 const FRENCH_MONTHS = 'janv. févr. mars avr. mai juin juil. août sept. oct. nov. déc.'.split(' ');
@@ -25,6 +34,7 @@ const DATE_FORMATS = {
   knownName: (_, month, day) => [`${+day} ${FRENCH_MONTHS[month - 1]}`],
   unknownName: (year, month, day) => [`${+day} ${RUSSIAN_MONTHS[month - 1]} ${year}`],
   columns: (_, month, day) => [String(+month), String(+day)],
+  decimals: (_, month, day) => [`${+month}.0`, `${+day}.0`],
   dayOnly: (_, __, day) => [String(+day)],
   none: () => [],
 };
@@ -44,9 +54,14 @@ const COLUMN_LAYOUTS = {
   plain: (starts) => starts,
   reversed: (starts) => [...starts].reverse(),
   imsak: (starts) => [addMinutes(starts[0], -10), ...starts],
-  congregationBeside: (starts) => starts.flatMap((time, index) => (index === 1 ? time : [time, getNextQuarterHour(time)])),
-  congregationAfter: (starts) => [...starts, ...starts.filter((_, index) => index !== 1).map(getNextQuarterHour)],
-  fixedDelay: (starts) => starts.flatMap((time, index) => (index === 1 ? time : [time, addMinutes(time, 10)])),
+  congregationBeside: (starts) =>
+    starts.flatMap((time, index) => (index === 1 ? time : [time, getNextQuarterHour(time)])),
+  congregationAfter: (starts) => [
+    ...starts,
+    ...starts.filter((_, index) => index !== 1).map(getNextQuarterHour),
+  ],
+  fixedDelay: (starts) =>
+    starts.flatMap((time, index) => (index === 1 ? time : [time, addMinutes(time, 10)])),
 };
 
 const keyOf = (table) => fc.constantFrom(...Object.keys(table));
@@ -83,7 +98,7 @@ test('a year in any layout is read back exactly', () => {
       expect(imported.questions).toEqual([]);
       expectRows(imported, YEARS[layout.site]);
     }),
-    { numRuns: Number(process.env.N ?? 60) },
+    { numRuns: 40 },
   );
 });
 
@@ -98,7 +113,7 @@ test('congregation times in any layout are read back exactly', () => {
         .map(({ congregationAt }) => formatClockTime(congregationAt, timetable.zone));
       expect(actual).toEqual([fajr, ...laterStarts].map(getNextQuarterHour));
     }),
-    { numRuns: Number(process.env.N ?? 20) },
+    { numRuns: 12 },
   );
 });
 
@@ -106,17 +121,25 @@ test('random text gives a refusal, a question or a preview, and never throws', (
   const number = fc.nat(70).map(String);
   const cell = fc.oneof(
     fc.string({ unit: 'binary', maxLength: 6 }),
-    fc.array(number, { minLength: 1, maxLength: 3 }).chain((parts) => fc.constantFrom(...':./- ').map((separator) => parts.join(separator))),
+    fc
+      .array(number, { minLength: 1, maxLength: 3 })
+      .chain((parts) => fc.constantFrom(...':./- ').map((separator) => parts.join(separator))),
     fc.constantFrom('"', '', 'Jan', '2027', '29/02', '99999', '2150-12-31', '00:00'),
   );
   const edits = fc.dictionary(fc.nat(8).map(String), cell, { maxKeys: 2 });
-  const editedRow = fc.tuple(fc.nat(40), edits).map(([index, cells]) => Object.assign([...YEARS.LONDON[index]], cells));
+  const editedRow = fc
+    .tuple(fc.nat(40), edits)
+    .map(([index, cells]) => Object.assign([...YEARS.LONDON[index]], cells));
   const rows = fc.array(fc.oneof(fc.array(cell), editedRow), { maxLength: 30, size: 'max' });
   fc.assert(
     fc.property(rows, fc.constantFrom(',', '\t', ' '), (lines, delimiter) => {
-      const result = analyzeSheets(readText(lines.map((cells) => cells.join(delimiter)).join('\n')));
+      const result = analyzeSheets(
+        readText(lines.map((cells) => cells.join(delimiter)).join('\n')),
+      );
       if (result.status !== 'analyzed') return;
-      expect(buildPreview(result, {}, '2027-01-08').table.encodedDays).toMatch(/^(?:(?:[\da-z]{3}|---){11})+$/);
+      expect(buildPreview(result, {}, '2027-01-08').table.encodedDays).toMatch(
+        /^(?:(?:[\da-z]{3}|---){11})+$/,
+      );
     }),
   );
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { matchMosque } from '@/domain/mosque/match/matchMosque';
 import { parseTypedDay, parseTypedTime } from '@/domain/mosque/match/typedTimes';
 import { createMosque } from '@/domain/mosque/mosque';
@@ -20,13 +20,19 @@ function matchRow([date, fajr, , ...laterTimes], { site = LONDON, confirmed } = 
   return { ...result, timetable: createTimetable({ ...site, mosque }, DEFAULT_SETTINGS) };
 }
 
-test.each(['6:15', '06.15', '6,15', '615', '6h15', '٦:١٥', '۰۶۱۵', ' 6:15 AM ', '6:15 ص'])('"%s" is read as 6:15', (typed) => {
-  expect(parseTypedTime(typed)).toBe(375);
-});
+test.each(['6:15', '06.15', '6,15', '615', '6h15', '٦:١٥', '۰۶۱۵', ' 6:15 AM ', '6:15 ص'])(
+  '"%s" is read as 6:15',
+  (typed) => {
+    expect(parseTypedTime(typed)).toBe(375);
+  },
+);
 
-test.each(['', '6', '6:1', '6:75', '25:00', 'dawn', '1'.repeat(101)])('"%s" is rejected', (typed) => {
-  expect(parseTypedTime(typed)).toBeNull();
-});
+test.each(['', '6', '6:1', '6:75', '25:00', 'dawn', '1'.repeat(101)])(
+  '"%s" is rejected',
+  (typed) => {
+    expect(parseTypedTime(typed)).toBeNull();
+  },
+);
 
 test('the typed times are reproduced on their own day', () => {
   const sites = fc.constantFrom(APIA, KARACHI, LONDON, TORONTO);
@@ -75,11 +81,16 @@ test.each([
   ['isha', 6, '20:00', 'congregation'],
   ['fajr', 1, '04:12', 'farFromSun'],
   ['maghrib', 5, addMinutes(ROW[5], -5), 'farFromSun'],
-])('%s in column %i at %s gets the question %s and stays calculated', (prayer, index, time, question) => {
-  const { questions, timetable } = matchRow(ROW.with(index, time));
-  expect(questions).toEqual({ [prayer]: question });
-  expect(timetable.day(ROW[0])[prayer]).toEqual(createTimetable(LONDON, DEFAULT_SETTINGS).day(ROW[0])[prayer]);
-});
+])(
+  '%s in column %i at %s gets the question %s and stays calculated',
+  (prayer, index, time, question) => {
+    const { questions, timetable } = matchRow(ROW.with(index, time));
+    expect(questions).toEqual({ [prayer]: question });
+    expect(timetable.day(ROW[0])[prayer]).toEqual(
+      createTimetable(LONDON, DEFAULT_SETTINGS).day(ROW[0])[prayer],
+    );
+  },
+);
 
 test('a round time that the user confirms as the start is fitted', () => {
   const { timetable } = matchRow(ROW.with(1, '07:00'), { confirmed: ['fajr'] });

@@ -23,12 +23,17 @@ function getDay(times, date, adjustments = NO_ADJUSTMENTS) {
 }
 
 function importWithoutYear(firstDate, dayCount) {
-  return importRows(buildRows(LONDON, firstDate, dayCount).map((row) => row.with(0, row[0].slice(5)))).table;
+  return importRows(
+    buildRows(LONDON, firstDate, dayCount).map((row) => row.with(0, row[0].slice(5))),
+  ).table;
 }
 
-test.each(['2026-12-31', '2027-02-01', '2028-01-15'])('%s, outside the table, is calculated', (date) => {
-  expect(getDay(JANUARY, date)).toEqual(getDay(null, date));
-});
+test.each(['2026-12-31', '2027-02-01', '2028-01-15'])(
+  '%s, outside the table, is calculated',
+  (date) => {
+    expect(getDay(JANUARY, date)).toEqual(getDay(null, date));
+  },
+);
 
 test('a later adjustment is added to the mosque’s time', () => {
   const { isha } = getDay(JANUARY, '2027-01-15', { ...NO_ADJUSTMENTS, isha: 5 });

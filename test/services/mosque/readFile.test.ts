@@ -31,14 +31,17 @@ describe('a text file', () => {
 
 describe('a workbook', () => {
   test('gives dates, times and day fractions as text', async () => {
-    const cells = '<c r="A1" s="1"><v>46388</v></c><c r="B1" s="2"><v>0.260416666</v></c><c r="C1"><v>0.75</v></c><c r="D1"><v>8.2</v></c>';
+    const cells =
+      '<c r="A1" s="1"><v>46388</v></c><c r="B1" s="2"><v>0.260416666</v></c><c r="C1"><v>0.75</v></c><c r="D1"><v>8.2</v></c>';
     expect(await readRows(buildWorkbook({ Times: `<row r="1">${cells}</row>` }))).toEqual([
       ['2027-01-01', '06:15:00', '18:00:00', '8.2'],
     ]);
   });
 
   describe('with a sheet over 512 KB', () => {
-    const bytes = buildWorkbook({ Times: formatSheetXml(Array(2000).fill(Array(10).fill('6:15'))) });
+    const bytes = buildWorkbook({
+      Times: formatSheetXml(Array(2000).fill(Array(10).fill('6:15'))),
+    });
 
     test('cannot be unzipped asynchronously, because there is no Worker', async () => {
       const error = await new Promise((resolve) => unzip(bytes, resolve)).catch((cause) => cause);
