@@ -11,7 +11,7 @@ import { getAlarmTime, waitForAlarm } from './support/devControls';
 import { expect, test } from './support/fixtures';
 
 const ASR_ALARM_ID = 'prayer.asr.2027-01-07';
-/** Asr on 7 January is 3:05 PM, where a fresh install has 2:26 PM. */
+/** Asr on 7 January is 15:05, where a fresh install has 14:27. */
 const JANUARY = buildRows(NEW_YORK, '2027-01-01', 31, { asrSchool: 'Hanafi' });
 const MOSQUE_ASR = '2027-01-07T20:05:00.000Z';
 const FILES = {
@@ -43,11 +43,11 @@ for (const [name, contents] of Object.entries(FILES)) {
     expect(await waitForAlarm(page, ASR_ALARM_ID)).not.toBe(MOSQUE_ASR);
 
     await getButton(page, 'Save').click();
-    await expect(getPrayerRow(page, 'asr')).toHaveAccessibleName(/3:05/);
+    await expect(getPrayerRow(page, 'asr')).toHaveAccessibleName(/15:05/);
     await expect.poll(() => getAlarmTime(page, ASR_ALARM_ID)).toBe(MOSQUE_ASR);
 
     await page.reload();
-    await expect(getPrayerRow(page, 'asr')).toHaveAccessibleName(/3:05/);
+    await expect(getPrayerRow(page, 'asr')).toHaveAccessibleName(/15:05/);
     await expect(getVisibleText(page, 'Al-Noor')).toBeVisible();
     await expect.poll(() => getAlarmTime(page, ASR_ALARM_ID)).toBe(MOSQUE_ASR);
   });
@@ -60,6 +60,7 @@ test('a PDF is refused, and typing its times changes the alarms instead', async 
   await page.getByRole('textbox', { name: 'Asr' }).fill('305');
   await getButton(page, 'Continue').click();
   await expect(getVisibleText(page, 'Hanafi')).toBeVisible();
-  await getButton(page, 'Save').click();
+  // Save replaces Continue, so an immediate click there would be ignored as a double tap.
+  await getButton(page, 'Save').press('Enter');
   await expect.poll(() => getAlarmTime(page, ASR_ALARM_ID)).toBe(MOSQUE_ASR);
 });

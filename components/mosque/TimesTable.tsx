@@ -20,14 +20,15 @@ interface Props {
   rows: readonly { label: string; cells: readonly Cell[] }[];
 }
 
-const MIN_COLUMN_WIDTH = 47;
+/** Fills a card on a screen 320 points wide. */
+const MIN_WIDTH = 284;
 
 /** A grid of clock times with no am or pm. It scrolls sideways if large text makes it too wide. */
 export function TimesTable({ zone, headers, rows }: Props): ReactNode {
   const { ScrollView } = usePlatformUi();
   const { t, face, list } = useLocalization();
   const palette = usePalette();
-  const minWidth = (headers.length + 1) * MIN_COLUMN_WIDTH * useWindowMetrics().fontScale;
+  const minWidth = MIN_WIDTH * useWindowMetrics().fontScale;
   const formatDigits = (at: Instant): string => face(wallTimeAt(at, zone)).digits;
 
   function renderRow({ label, cells }: Props['rows'][number]): ReactNode {

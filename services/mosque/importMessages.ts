@@ -17,7 +17,7 @@ import type { Localization } from '@/locales/localization';
 
 export function formatColumn({ t, isolateName }: Localization, column: TimeColumn): string {
   const position = t('mosque.import.column', { number: column.index + 1 });
-  return column.header ? `${position} (${isolateName(column.header)})` : position;
+  return column.header ? `${position} · ${isolateName(column.header)}` : position;
 }
 
 export function formatSlot({ t }: Localization, slot: TimeSlot): string {

@@ -44,7 +44,7 @@ function formatCell(value: unknown): string {
   const instant = isDayFraction ? value * DAY : Number(value);
   const rounded = Math.round(instant / SECOND) * SECOND;
   const [date = '', time = ''] = new Date(rounded).toJSON()?.split(/[T.]/) ?? [];
-  return rounded > DAY && rounded % DAY === 0 ? date : time;
+  return rounded > DAY && rounded % DAY === 0 ? date : time.replace(/:00$/, '');
 }
 
 /** Reads every sheet of an XLSX file that has cells. Rejects if the file is damaged. */

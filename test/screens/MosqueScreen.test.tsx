@@ -2,10 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createMosque } from '@/domain/mosque/mosque';
 import { NO_ADJUSTMENTS } from '@/domain/prayer/adjustments';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { addMinutes } from '@/domain/time/timeOfDay';
 import { buildRows } from '@/scripts/mosque/sampleTables';
 import { getAppServices } from '@/services/appServices';
-import { importRows } from '@/test/domain/mosque/importRows';
+import { addMinutes, importRows } from '@/test/domain/mosque/importRows';
 import { LONDON } from '@/test/support/localities';
 import { pressControl, renderApp } from '@/test/support/renderApp';
 import { createFakeServices } from '@/test/support/services';
@@ -76,7 +75,7 @@ test('a table with two possible Fajr columns cannot be saved until one is chosen
 
 test('a table with no dates starts on the date that the user chooses', async () => {
   await pasteRows(buildRows(LONDON, '2027-02-08', 30).map((row) => row.slice(1)));
-  await pressControl(/Monday, 8 February/);
+  await pressControl(/Monday 8 February/);
   expect(await screen.findByText('8 February 2027 to 9 March 2027')).toBeOnTheScreen();
 });
 

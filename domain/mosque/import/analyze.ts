@@ -6,6 +6,7 @@ import { toCivilDate } from '../epochDay';
 import { getShare, sampleEvenly } from '../statistics';
 import { createSunReference } from '../sunReference';
 import type { TableDay } from '../table';
+import type { ColumnChoice } from './chooseStart';
 import { type ColumnProfile, profileColumn } from './columnProfile';
 import { findCongregationColumns } from './congregationColumns';
 import type { DateReading } from './dateFields';
@@ -13,7 +14,7 @@ import { attachDates, type DatedRows } from './datedRows';
 import { type DateSearch, findDates, type FoundDates } from './findDates';
 import { createRefusal, MAX_ROW_COUNT, type Refusal, type Sheet } from './sheet';
 import { judgeSiteFit, MIN_START_COLUMN_COUNT, type SiteFit } from './siteFit';
-import { type ColumnChoice, findStartColumns } from './startColumns';
+import { findStartColumns } from './startColumns';
 import { readTimeGrid, type TimeGrid } from './timeGrid';
 
 export interface ImportOptions {

@@ -9,7 +9,8 @@ import {
   listGaps,
 } from './columnProfile';
 import { type DatedRow, readUtcMinutes } from './datedRows';
-import type { ColumnChoice, StartColumns } from './startColumns';
+import type { ColumnChoice } from './chooseStart';
+import type { StartColumns } from './startColumns';
 
 /** Dhuhr comes first, because its column divides morning from evening. */
 const SEARCH_ORDER = ['dhuhr', 'asr', 'maghrib', 'isha', 'fajr'] as const;

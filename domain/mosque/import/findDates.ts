@@ -40,13 +40,12 @@ function getRowOffsets({ rows, fields }: DateSources): number[] {
   return offsets;
 }
 
-/** Returns the one reading, or the one in the month of `today`. Undefined leaves it to the user. */
+/** Of readings that differ only in their month, returns the one in the month of `today`. */
 function breakTie(readings: readonly DateReading[], today: CivilDate): DateReading | undefined {
-  const isInCurrentMonth = ({ days }: DateReading): boolean =>
-    partsOf(toCivilDate(days[0] ?? 0)).month === partsOf(today).month;
-  const isUnanimous = (group: readonly DateReading[]): boolean =>
-    new Set(group.map(({ days }) => days.join())).size === 1;
-  return [readings, readings.filter(isInCurrentMonth)].find(isUnanimous)?.[0];
+  if (new Set(readings.map(({ days }) => days.join())).size === 1) return readings[0];
+  const firstDates = readings.map(({ days }) => partsOf(toCivilDate(days[0] ?? 0)));
+  if (new Set(firstDates.map(({ day }) => day)).size > 1) return undefined;
+  return readings[firstDates.findIndex(({ month }) => month === partsOf(today).month)];
 }
 
 /** Day numbers that reach no month's end could be any count of days. */
@@ -55,10 +54,13 @@ function isMonthEnd(day: EpochDay | null): boolean {
 }
 
 export function findDates(grid: TimeGrid, { getSun, today, startDate }: DateSearch): FoundDates {
+  const currentYear = partsOf(today).year;
   const sources: DateSources = {
     rows: grid.rows,
     fields: readDateFields(grid),
-    leapYear: Math.min(2096, Math.round(partsOf(today).year / 4) * 4),
+    currentYear,
+    // 2100 is not a leap year.
+    leapYear: Math.min(2096, Math.round(currentYear / 4) * 4),
   };
   const measureReading = ({ days }: DateReading): number =>
     measureSunDistance(grid, (rowIndex) => days[rowIndex] ?? null, getSun);
@@ -83,7 +85,6 @@ export function findDates(grid: TimeGrid, { getSun, today, startDate }: DateSear
     for (const [monthSource, tolerance] of Object.entries(DISTANCE_TOLERANCES)) {
       const measured = readings
         .filter((reading) => reading.monthSource === monthSource)
-        .filter((reading) => monthSource !== 'sun' || reading.days.some(isMonthEnd))
         .map((reading) => ({ reading, distance: measureReading(reading) }));
       const nearest = Math.min(...measured.map(({ distance }) => distance));
       if (nearest > bestDistance + tolerance) continue;
@@ -97,7 +98,7 @@ export function findDates(grid: TimeGrid, { getSun, today, startDate }: DateSear
   }
 
   const reading = chooseReading(writtenReadings) ?? chooseReading(listImpliedDateReadings(sources));
-  if (reading) return reading;
+  if (reading && (reading.monthSource !== 'sun' || reading.days.some(isMonthEnd))) return reading;
 
   const startDayOptions = listRange(bestStart - 15, bestStart + 15).filter(
     (day) => Math.abs(day - bestStart) <= 3 || measureStart(day) <= bestDistance + TIE_DISTANCE,

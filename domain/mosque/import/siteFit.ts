@@ -2,7 +2,7 @@ import { getMedian, getPercentile, omitNulls } from '../statistics';
 import type { TableDay } from '../table';
 import { type ColumnProfile, listSunOffsets } from './columnProfile';
 import type { DatedRow } from './datedRows';
-import type { ColumnChoice } from './startColumns';
+import type { ColumnChoice } from './chooseStart';
 
 export type SiteFit = 'samePlace' | 'nearbyPlace' | 'otherPlace';
 

@@ -14,7 +14,7 @@ type SolarEvent = keyof typeof TYPICAL_MARGINS;
 const SAMPLE_ROW_COUNT = 6;
 const MAX_CELL_DISTANCE = 20;
 /** Added where a cell fits only if the table's clock is an hour off the zone's. */
-const CLOCK_SHIFT_DISTANCE = 5;
+const CLOCK_SHIFT_DISTANCE = 12;
 
 function measureCell(clockMinutes: number, sun: SunTimes, event: SolarEvent): number {
   const expected = sun[event] + sun.utcOffset + TYPICAL_MARGINS[event];

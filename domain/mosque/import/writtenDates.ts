@@ -14,6 +14,7 @@ import type { GridRow } from './timeGrid';
 export interface DateSources {
   rows: readonly GridRow[];
   fields: readonly DateField[];
+  currentYear: number;
   /** The year that holds the dates of a table that states none. */
   leapYear: number;
 }
@@ -25,19 +26,20 @@ const MAX_STEP_DAYS = 10;
 const NUMERIC_DATE = /\d+[-./]\d+[-./]\d+/g;
 const YEAR = /\b20\d\d\b/g;
 
-/** Ignores a heading that spans two years, and a full date, which says when it was printed. */
-function findHeadingYear({ headings }: GridRow): number | null {
+/** Ignores a span of two years, a date of printing, and a distant year such as the founding. */
+function findHeadingYear({ headings }: GridRow, currentYear: number): number | null {
   if (headings.length === 0) return null;
   const years = new Set(headings.join(' ').replace(NUMERIC_DATE, '').match(YEAR));
-  return years.size === 1 ? Number([...years][0]) : null;
+  const nearYears = [...years].map(Number).filter((year) => Math.abs(year - currentYear) <= 2);
+  return nearYears.length === 1 ? (nearYears[0] ?? null) : null;
 }
 
 /**
  * Gives each row the year of the heading above it. Where the rows under one heading run from
  * December into January, the heading's year is that of the middle row.
  */
-function readHeadingYears(rows: readonly GridRow[], months: Values): Values | null {
-  const headingYears = rows.map(findHeadingYear);
+function readHeadingYears({ rows, currentYear }: DateSources, months: Values): Values | null {
+  const headingYears = rows.map((row) => findHeadingYear(row, currentYear));
   if (headingYears[0] === null) return null;
 
   const sections: { year: number; yearOffsets: number[] }[] = [];
@@ -76,13 +78,13 @@ function readYears(
 
 /** Combines `dayField` and `months` with whatever year the table states. */
 export function combineDates(
-  { rows, fields, leapYear }: DateSources,
+  sources: DateSources,
   dayField: DateField,
   months: Values,
 ): Pick<DateReading, 'days' | 'hasYear'> {
-  const years = readYears(fields, dayField, months) ?? readHeadingYears(rows, months);
+  const years = readYears(sources.fields, dayField, months) ?? readHeadingYears(sources, months);
   const days = dayField.values.map((day, index) => {
-    const year = years ? years[index] : leapYear;
+    const year = years ? years[index] : sources.leapYear;
     const month = months[index];
     return year && month && day ? createEpochDay(year, month, day) : null;
   });

@@ -1,7 +1,6 @@
-import { addMinutes } from '@/domain/time/timeOfDay';
 import { buildRows, formatClockTime } from '@/scripts/mosque/sampleTables';
 import { LONDON } from '@/test/support/localities';
-import { expectRows, formatTwelveHour, importRows } from './importRows';
+import { addMinutes, expectRows, formatTwelveHour, importRows } from './importRows';
 
 const JANUARY = buildRows(LONDON, '2027-01-01', 31);
 

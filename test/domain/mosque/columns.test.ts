@@ -1,7 +1,13 @@
-import { addMinutes } from '@/domain/time/timeOfDay';
 import { buildRows, formatClockTime } from '@/scripts/mosque/sampleTables';
 import { LONDON, PARIS, TROMSO } from '@/test/support/localities';
-import { analyzeRows, expectRows, getNextQuarterHour, importRows } from './importRows';
+import {
+  addMinutes,
+  analyzeRows,
+  expectRows,
+  formatTwelveHour,
+  getNextQuarterHour,
+  importRows,
+} from './importRows';
 
 const MARCH = buildRows(LONDON, '2027-03-01', 31);
 const HANAFI_MARCH = buildRows(LONDON, '2027-03-01', 31, { asrSchool: 'Hanafi' });
@@ -67,6 +73,33 @@ test('a prayer with only a congregation column is calculated, with a warning', (
   const { basis, congregationAt } = timetable.day('2027-03-01').isha;
   expect([basis, formatClockTime(congregationAt, LONDON.timezone)]).toEqual(['method', rows[0][6]]);
   expect(warnings).toEqual([{ kind: 'missingPrayer', prayer: 'isha' }]);
+});
+
+test('an iqamah that happens to fall at the Hanafi Asr is not taken for it', () => {
+  const january = buildRows(LONDON, '2027-01-01', 31);
+  const rows = january.map((row) => [...row, addMinutes(row[4], 30), addMinutes(row[6], 30)]);
+  expectRows(importRows(rows, { asrSchool: 'Hanafi' }), january);
+});
+
+test('columns for midnight and the last third of the night are ignored', () => {
+  const rows = MARCH.map((row) => [...row, addMinutes(row[3], 722), addMinutes(row[3], 840)]);
+  expectRows(importRows(rows), MARCH);
+});
+
+describe('columns in alphabetical order, in a week when Fajr and Asr are 12 hours apart', () => {
+  const week = buildRows(LONDON, '2027-04-01', 7);
+  const rows = week.map((row) => [0, 4, 3, 1, 6, 5, 2].map((index) => row[index]));
+
+  test('are read on a 24-hour clock', () => {
+    expectRows(importRows(rows), week);
+  });
+
+  test('raise a question on a 12-hour clock', () => {
+    const { questions } = importRows(
+      rows.map(([date, ...times]) => [date, ...times.map(formatTwelveHour)]),
+    );
+    expect(questions).toContainEqual(expect.objectContaining({ prayer: 'fajr' }));
+  });
 });
 
 test('a Friday column is not taken for the daily Dhuhr congregation', () => {

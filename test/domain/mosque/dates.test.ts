@@ -18,6 +18,10 @@ test.each([
   expectRows(importRows(week.map((row, index) => row.with(0, formatDate(index + 1)))), week);
 });
 
+test('a distant year in the title does not date the table', () => {
+  expectRows(importRows([['Founded in 2005'], ...omitYear(JANUARY)]), JANUARY);
+});
+
 test('rows may run backwards', () => {
   expectRows(importRows(JANUARY.toReversed()), JANUARY);
 });

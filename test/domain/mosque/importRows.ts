@@ -3,7 +3,7 @@ import { buildPreview } from '@/domain/mosque/import/preview';
 import { createMosque } from '@/domain/mosque/mosque';
 import { createTimetable } from '@/domain/prayer/timetable';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { addMinutes, wallTimeOf } from '@/domain/time/timeOfDay';
+import { wallTimeOf } from '@/domain/time/timeOfDay';
 import { formatRow } from '@/scripts/mosque/sampleTables';
 import { LONDON } from '@/test/support/localities';
 
@@ -38,6 +38,10 @@ export function importRows(rows, options = {}) {
 export function expectRows({ timetable }, expectedRows) {
   const actual = expectedRows.map(([date]) => formatRow(timetable, date).join());
   expect(actual).toEqual(expectedRows.map((row) => row.join()));
+}
+
+export function addMinutes(time, minutes) {
+  return new Date(Date.parse(`2027-01-01T${time}Z`) + minutes * 60_000).toISOString().slice(11, 16);
 }
 
 /** Returns the first quarter hour that is at least 5 minutes after `time`. */

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { buildPreview } from '@/domain/mosque/import/preview';
-import { addMinutes } from '@/domain/time/timeOfDay';
 import { buildRows, formatClockTime } from '@/scripts/mosque/sampleTables';
 import { readText } from '@/services/mosque/readText';
 import { APIA, KARACHI, LONDON, TORONTO } from '@/test/support/localities';
 import {
+  addMinutes,
   analyzeSheets,
   expectRows,
   formatTwelveHour,

@@ -6,10 +6,9 @@ import { METHOD_IDS } from '@/domain/prayer/methods';
 import { createTimetable } from '@/domain/prayer/timetable';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { addDays } from '@/domain/time/civilDate';
-import { addMinutes } from '@/domain/time/timeOfDay';
 import { buildRows, formatRow } from '@/scripts/mosque/sampleTables';
 import { APIA, KARACHI, LONDON, TORONTO, TROMSO } from '@/test/support/localities';
-import { expectRows, formatTwelveHour } from './importRows';
+import { addMinutes, expectRows, formatTwelveHour } from './importRows';
 
 const [ROW] = buildRows(LONDON, '2027-01-15', 1);
 

@@ -34,7 +34,7 @@ describe('a workbook', () => {
     const cells =
       '<c r="A1" s="1"><v>46388</v></c><c r="B1" s="2"><v>0.260416666</v></c><c r="C1"><v>0.75</v></c><c r="D1"><v>8.2</v></c>';
     expect(await readRows(buildWorkbook({ Times: `<row r="1">${cells}</row>` }))).toEqual([
-      ['2027-01-01', '06:15:00', '18:00:00', '8.2'],
+      ['2027-01-01', '06:15', '18:00', '8.2'],
     ]);
   });
 
