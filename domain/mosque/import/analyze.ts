@@ -52,10 +52,12 @@ interface DatedGrid {
 }
 
 const MIN_ROW_COUNT = 3;
+const MAX_TIMES_PER_DAY = 29;
 const COLUMN_SAMPLE_ROW_COUNT = 90;
 
-/** Detects months printed in parallel: day numbers with a whole day's times on either side. */
+/** Detects months printed in parallel, by too many times or by day numbers between two days' times. */
 function isSideBySide({ rows, columns }: TimeGrid): boolean {
+  if (columns.length > MAX_TIMES_PER_DAY) return true;
   const [first = [], second = []] = rows.map((row) => row.cells);
   const dayColumnIndexes = first.flatMap((cell, index) => {
     const isDay = /^0?1(?!\d)/.test(cell) && /^0?2(?!\d)/.test(second[index] ?? '');

@@ -54,7 +54,9 @@ function findNoonColumns(search: ColumnSearch): ColumnProfile[] {
     .filter((column) => isStartCandidate(column, 'dhuhr', search));
   if (!first) return [];
   const isRelated = (column: ColumnProfile): boolean =>
-    column.index - first.index <= 2 || followsByFixedDelay(column, first, search);
+    first.isRounded ||
+    column.index - first.index <= 2 ||
+    followsByFixedDelay(column, first, search);
   return [first, ...others.filter(isRelated)];
 }
 

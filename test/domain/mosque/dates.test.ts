@@ -22,6 +22,11 @@ test('a distant year in the title does not date the table', () => {
   expectRows(importRows([['Founded in 2005'], ...omitYear(JANUARY)]), JANUARY);
 });
 
+test('a month and day written as 1.0 are not taken for times', () => {
+  const rows = JANUARY.map((row, index) => ['1.0', ...row.with(0, `${index + 1}.0`)]);
+  expectRows(importRows(rows), JANUARY);
+});
+
 test('rows may run backwards', () => {
   expectRows(importRows(JANUARY.toReversed()), JANUARY);
 });
