@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function StartDateChoices({ question, onChoose }: Props): ReactNode {
-  const { t, fullDate, hijri, list } = useLocalization();
+  const { t, fullDate, hijri } = useLocalization();
   const calendar = useHijriCalendar();
   return (
     <>
@@ -25,12 +25,11 @@ export function StartDateChoices({ question, onChoose }: Props): ReactNode {
       <Section>
         {question.options.map((date) => {
           const hijriDate = calendar.getHijriDate(date);
-          const bestFit = date === question.bestOption && t('mosque.import.bestFit');
           return (
             <Row
               key={date}
               title={fullDate(date)}
-              subtitle={list([hijriDate && hijri(hijriDate), bestFit])}
+              subtitle={hijriDate ? hijri(hijriDate) : undefined}
               onPress={() => onChoose(date)}
             />
           );

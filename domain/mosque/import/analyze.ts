@@ -31,7 +31,6 @@ export interface ImportOptions {
 export interface StartDateQuestion {
   status: 'needsStartDate';
   options: CivilDate[];
-  bestOption: CivilDate;
 }
 
 /** A table's dates and columns, before its cells are checked. */
@@ -126,7 +125,6 @@ function analyzeSheet(
     return {
       status: 'needsStartDate',
       options: dates.startDayOptions.map(toCivilDate),
-      bestOption: toCivilDate(dates.days[0] ?? 0),
     };
   }
   return {
