@@ -9,6 +9,7 @@ import { WindowProvider } from '@/contexts/WindowContext';
 import { useLoaded } from '@/hooks/useLoaded';
 import { getAppServices } from '@/services/appServices';
 import type { Services } from '@/services/Services';
+import { LayoutDirection } from './LayoutDirection';
 import { Navigation } from './Navigation';
 import { loadInitialState } from './start';
 
@@ -29,7 +30,9 @@ export function Mizwala({ services, platformUi }: Props): ReactNode {
               <ThemeProvider>
                 <LocalizationProvider initial={localization}>
                   <PlaceProvider>
-                    <Navigation />
+                    <LayoutDirection>
+                      <Navigation />
+                    </LayoutDirection>
                   </PlaceProvider>
                 </LocalizationProvider>
               </ThemeProvider>

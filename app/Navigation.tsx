@@ -6,7 +6,7 @@ import {
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, use, useEffect, useMemo, useState } from 'react';
-import { Directed } from '@/components/ui/Directed';
+import { View } from 'react-native';
 import type { Routes } from '@/constants/routes';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { PlaceContext } from '@/contexts/PlaceContext';
@@ -43,7 +43,7 @@ export function Navigation(): ReactNode {
   }, [services, navigation, isReady, isOnboarded]);
 
   return (
-    <Directed direction={direction} style={{ flex: 1, backgroundColor: ground }}>
+    <View style={{ flex: 1, backgroundColor: ground }}>
       <StatusBar style={dark ? 'light' : 'dark'} />
       <NavigationContainer
         ref={navigation}
@@ -53,6 +53,6 @@ export function Navigation(): ReactNode {
       >
         <Screens isOnboarded={isOnboarded} />
       </NavigationContainer>
-    </Directed>
+    </View>
   );
 }

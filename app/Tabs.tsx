@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { TabBar } from '@/components/navigation/TabBar';
-import { SelectedTabContext, TabScene } from '@/components/navigation/TabScene';
+import { TabScene } from '@/components/navigation/TabScene';
 import { MethodOffer } from '@/components/place/MethodOffer';
 import type { TabRoutes } from '@/constants/routes';
 import HomeScreen from '@/screens/HomeScreen';
@@ -22,9 +22,7 @@ export function Tabs(): ReactNode {
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}
-        layout={({ state, children }) => (
-          <SelectedTabContext value={state.routes[state.index]?.key}>{children}</SelectedTabContext>
-        )}
+
         screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       >
         <Tab.Screen name="home" component={HomeScreen} />

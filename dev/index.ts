@@ -4,7 +4,7 @@ import { controls } from './controls';
 import { DevApp } from './DevApp';
 import { loadFonts } from './ui/loadFonts';
 
-void loadFonts();
+loadFonts();
 // As on a phone, a tab that is not showing leaves the page.
 enableScreens();
 // React Navigation would replace the page's title with each route's name.

@@ -6,6 +6,7 @@ import { TestAthanRow } from '@/components/alerts/TestAthanRow';
 import { VoicePicker } from '@/components/alerts/VoicePicker';
 import { WakeMeRow } from '@/components/alerts/WakeMeRow';
 import { PlaceLimitBanner } from '@/components/place/PlaceLimitBanner';
+import { Deferred } from '@/components/ui/Deferred';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Segmented } from '@/components/ui/Segmented';
@@ -97,7 +98,7 @@ export default function PrayerAlertScreen({
       <PrayerOrderBanner time={time} />
       {!canAdjust && <PlaceLimitBanner />}
       {mode === 'athan' && (
-        <>
+        <Deferred>
           <VoicePicker
             title={t('prayerAlert.voice')}
             prayer={prayer}
@@ -108,7 +109,7 @@ export default function PrayerAlertScreen({
           <Section>
             <TestAthanRow prayer={prayer} />
           </Section>
-        </>
+        </Deferred>
       )}
     </Screen>
   );

@@ -9,6 +9,7 @@ import { DisplaySettings } from '@/components/settings/DisplaySettings';
 import { HijriCalendarRow } from '@/components/settings/HijriCalendarRow';
 import { HijriOffsetRow } from '@/components/settings/HijriOffsetRow';
 import { ReminderRows } from '@/components/settings/ReminderRows';
+import { Deferred } from '@/components/ui/Deferred';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -42,31 +43,33 @@ export default function SettingsScreen(): ReactNode {
         <CalculationRow topic="highLatRule" />
         <MosqueRow />
       </Section>
-      <Section title={t('settings.athanAndReminders')}>
-        <Row
-          icon="bell-outline"
-          title={t('settings.alerts')}
-          subtitle={t('settings.alertsHelp')}
-          onPress={() => navigate('Alerts')}
-        />
-        <AlertHealthRow />
-        <TestAthanRow />
-        <ReminderRows category="morning" />
-        <ReminderRows category="evening" />
-      </Section>
-      <Section title={t('tabs.calendar')}>
-        <HijriCalendarRow />
-        <HijriOffsetRow />
-      </Section>
-      <DisplaySettings />
-      <Section>
-        <Row
-          icon="information-outline"
-          title={t('about.title')}
-          onPress={() => navigate('About')}
-        />
-        <ClearDataRow />
-      </Section>
+      <Deferred>
+        <Section title={t('settings.athanAndReminders')}>
+          <Row
+            icon="bell-outline"
+            title={t('settings.alerts')}
+            subtitle={t('settings.alertsHelp')}
+            onPress={() => navigate('Alerts')}
+          />
+          <AlertHealthRow />
+          <TestAthanRow />
+          <ReminderRows category="morning" />
+          <ReminderRows category="evening" />
+        </Section>
+        <Section title={t('tabs.calendar')}>
+          <HijriCalendarRow />
+          <HijriOffsetRow />
+        </Section>
+        <DisplaySettings />
+        <Section>
+          <Row
+            icon="information-outline"
+            title={t('about.title')}
+            onPress={() => navigate('About')}
+          />
+          <ClearDataRow />
+        </Section>
+      </Deferred>
     </Screen>
   );
 }

@@ -30,15 +30,15 @@ export function Row({ icon, title, subtitle, color, children, style, ...touch }:
   const { secondary } = usePalette();
   const { fontScale } = useWindowMetrics();
   const label = (
-    <View style={styles.label}>
+    <>
       {icon && fontScale <= MAX_FONT_SCALE_WITH_ICON && <IconTile name={icon} color={color} />}
-      <View style={styles.texts}>
+      <View style={[styles.texts, fontScale > 1 && styles.largeTexts]}>
         <Text kind="label" color={color}>
           {title}
         </Text>
         {Boolean(subtitle) && <Text kind="caption">{subtitle}</Text>}
       </View>
-    </View>
+    </>
   );
   return touch.onPress ? (
     <Touchable {...touch} style={[styles.row, style]}>
@@ -57,18 +57,12 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.sm,
+    columnGap: SPACE.md,
+    rowGap: SPACE.sm,
     minHeight: 52,
     padding: SPACE.md,
   },
   wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
-  label: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 170,
-  },
-  texts: { flex: 1, gap: 2 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 114, gap: 2 },
+  largeTexts: { flexBasis: 150 },
 });

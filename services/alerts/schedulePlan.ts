@@ -90,13 +90,15 @@ export async function schedulePlan(
   const firstSave = saveQueue(mergeAlarms(before, alerts));
   await reconcileAlarms(services, guardCall, before, alerts);
   const after = await guardCall('scheduler.listPending', scheduler.listPending());
-  await (after ? saveQueue(after) : firstSave);
+  const alertsById = new Map(alerts.map((alert) => [alert.id, alert]));
+  const isAsPlanned = ({ id, fireAt }: ScheduledAlarm): boolean =>
+    alertsById.get(id)?.fireAt === fireAt;
+  await (after && !after.every(isAsPlanned) ? saveQueue(after) : firstSave);
 
-  const titles = new Map(alerts.map(({ id, title }) => [id, title]));
   const events = new Map(alarms.map((alarm) => [alarm.id, alarm.events]));
   const pending = after?.map((alarm) => ({
     ...alarm,
-    title: titles.get(alarm.id),
+    title: alertsById.get(alarm.id)?.title,
     events: events.get(alarm.id) ?? [],
   }));
   return {
