@@ -2,13 +2,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, type ReactNode } from 'react';
 import { ScreenBoundary } from '@/components/navigation/ScreenBoundary';
 import type { Routes } from '@/constants/routes';
-import AthanScreen from '@/screens/AthanScreen';
 import { onDemand } from './onDemand';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
 
 const Onboarding = onDemand(() => import('@/screens/OnboardingScreen'));
+const Athan = onDemand(() => import('@/screens/AthanScreen'));
 const Place = onDemand(() => import('@/screens/PlaceScreen'));
 const Coordinates = onDemand(() => import('@/screens/CoordinatesScreen'));
 const PrayerAlert = onDemand(() => import('@/screens/PrayerAlertScreen'));
@@ -37,7 +37,7 @@ export const Screens = memo(function Screens({ isOnboarded }: { isOnboarded: boo
       {isOnboarded ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="Athan" component={AthanScreen} options={{ animation: 'fade' }} />
+          <Stack.Screen name="Athan" component={Athan} options={{ animation: 'fade' }} />
           <Stack.Screen name="PrayerAlert" component={PrayerAlert} />
           <Stack.Screen name="AlertHealth" component={AlertHealth} />
           <Stack.Screen name="Calculation" component={Calculation} />

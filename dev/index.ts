@@ -2,9 +2,9 @@ import { registerRootComponent } from 'expo';
 import { enableScreens } from 'react-native-screens';
 import { controls } from './controls';
 import { DevApp } from './DevApp';
-import { loadFonts } from './ui/loadFonts';
+import { registerFonts } from './ui/registerFonts';
 
-loadFonts();
+registerFonts();
 // As on a phone, a tab that is not showing leaves the page.
 enableScreens();
 // React Navigation would replace the page's title with each route's name.

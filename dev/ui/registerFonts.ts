@@ -7,10 +7,8 @@ import { FONTS } from '@/constants/type';
 const FONT_URLS = { [FONTS.led]: DSEG7, [FONTS.arabic]: SCHEHERAZADE, [FONTS.icons]: ICON_FONT };
 
 /** A phone build embeds these fonts. */
-export function loadFonts(): void {
+export function registerFonts(): void {
   for (const [family, url] of Object.entries(FONT_URLS)) {
-    const fontFace = new FontFace(family, `url("${url}")`);
-    document.fonts.add(fontFace);
-    void fontFace.load();
+    document.fonts.add(new FontFace(family, `url("${url}")`));
   }
 }
