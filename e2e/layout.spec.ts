@@ -65,16 +65,22 @@ for (const [width, fontScale, expectedCount] of [
   [320, 1, 1],
 ]) {
   for (const language of LANGUAGES) {
-    test(`${language} at ${width} points with ${fontScale * 100}% text has ${expectedCount} tab labels`, async ({ page }) => {
+    test(`${language} at ${width} points with ${fontScale * 100}% text has ${expectedCount} tab labels`, async ({
+      page,
+    }) => {
       await page.setViewportSize({ width, height: 640 });
       await launchOnboardedApp(page, { fontScale, records: { settings: { language } } });
-      await expect(page.getByRole('tab').filter({ hasText: /[A-Za-z\u0600-\u06FF]/ })).toHaveCount(expectedCount);
+      await expect(page.getByRole('tab').filter({ hasText: /[A-Za-z\u0600-\u06FF]/ })).toHaveCount(
+        expectedCount,
+      );
     });
   }
 }
 
 for (const fontScale of [1, 2]) {
-  test(`the countdown is in view at 360×640 with ${fontScale * 100}% text and a banner`, async ({ page }) => {
+  test(`the countdown is in view at 360×640 with ${fontScale * 100}% text and a banner`, async ({
+    page,
+  }) => {
     await page.setViewportSize({ width: 360, height: 640 });
     await launchOnboardedApp(page, { now: '2027-01-07T22:20:00Z', fontScale, alerts: 'denied' });
     await expect(page.getByTestId('next-prayer')).toContainText(/Isha in\d+ min \d+ s/);

@@ -33,12 +33,17 @@ async function selectCity(page, query, resultName) {
 
 async function acceptMoveTo(page, position) {
   await resumeAtPosition(page, position);
-  await page.getByTestId('travel-accept').click();
+  // A key press, because two clicks in quick succession would be one double tap.
+  await page.getByTestId('travel-accept').press('Enter');
 }
 
 test.describe('after onboarding in London', () => {
   test.beforeEach(async ({ page }) => {
-    await launchApp(page, { position: POSITIONS.london, heading: '119' });
+    await launchApp(page, {
+      now: '2027-01-07T10:00:00Z',
+      position: POSITIONS.london,
+      heading: '119',
+    });
     await completeOnboarding(page);
   });
 

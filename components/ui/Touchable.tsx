@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TARGET } from '@/constants/layout';
-import { guardAgainstSecondTap, isSecondTap } from './doubleTapGuard';
+import { acceptTap } from './doubleTapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -17,11 +17,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** Under every control: a role, a thumb-sized target, and a visible press. */
-export function Touchable({ style, isSingleUse, onPress, ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  isSingleUse = false,
+  onPress,
+  ...props
+}: TouchableProps): ReactNode {
   function handlePress(event: GestureResponderEvent): void {
-    if (isSecondTap(event)) return;
-    if (isSingleUse) guardAgainstSecondTap(event);
-    onPress?.(event);
+    if (acceptTap(event, isSingleUse)) onPress?.(event);
   }
 
   return (
