@@ -7,6 +7,7 @@ import {
   launchApp,
   navigateBack,
   openTab,
+  waitForDoubleTapTimeout,
 } from './support/app';
 import { getPlayingUrls, trackAudio } from './support/audio';
 import { advanceToAlarm, callDevControl } from './support/devControls';
@@ -58,7 +59,9 @@ test.describe('while the athan plays after a jump to the next prayer', () => {
 
   test('After-prayer adhkar starts a new round after each prayer', async ({ page }) => {
     await getButton(page, 'After-prayer adhkar').click();
+    await waitForDoubleTapTimeout(page);
     await getButton(page, 'Count: 0 of 3').click();
+    await getButton(page, 'Count: 1 of 3').waitFor();
     await advanceToAlarm(page, 'prayer.asr.2027-01-07');
     await getButton(page, 'After-prayer adhkar').click();
     await expect(getButton(page, 'Count: 0 of 3')).toBeVisible();

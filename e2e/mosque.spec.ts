@@ -6,6 +6,7 @@ import {
   getVisibleText,
   launchOnboardedApp,
   openTab,
+  waitForDoubleTapTimeout,
 } from './support/app';
 import { getAlarmTime, waitForAlarm } from './support/devControls';
 import { expect, test } from './support/fixtures';
@@ -60,7 +61,7 @@ test('a PDF is refused, and typing its times changes the alarms instead', async 
   await page.getByRole('textbox', { name: 'Asr' }).fill('304');
   await getButton(page, 'Continue').click();
   await expect(getVisibleText(page, 'Hanafi')).toBeVisible();
-  // Save replaces Continue, so an immediate click there would be ignored as a double tap.
-  await getButton(page, 'Save').press('Enter');
+  await waitForDoubleTapTimeout(page);
+  await getButton(page, 'Save').click();
   await expect.poll(() => getAlarmTime(page, ASR_ALARM_ID)).toBe(MOSQUE_ASR);
 });

@@ -8,6 +8,7 @@ import {
   launchOnboardedApp,
   navigateBack,
   openTab,
+  waitForDoubleTapTimeout,
 } from './support/app';
 import { callDevControl, resumeAtPosition } from './support/devControls';
 import { expect, test } from './support/fixtures';
@@ -33,8 +34,8 @@ async function selectCity(page, query, resultName) {
 
 async function acceptMoveTo(page, position) {
   await resumeAtPosition(page, position);
-  // A key press, because two clicks in quick succession would be one double tap.
-  await page.getByTestId('travel-accept').press('Enter');
+  await page.getByTestId('travel-accept').click();
+  await waitForDoubleTapTimeout(page);
 }
 
 test.describe('after onboarding in London', () => {
@@ -81,7 +82,8 @@ test.describe('after onboarding in London', () => {
       await getButton(page, 'Change location').click();
       await getButton(page, 'Rename or delete: London').click();
       await getButton(page, /^Delete$/).click();
-      await getButton(page, /^Delete$/).press('Enter');
+      await waitForDoubleTapTimeout(page);
+      await getButton(page, /^Delete$/).click();
       await expect
         .poll(() => page.evaluate(() => localStorage['mizwala.places']))
         .not.toContain('51.5');
@@ -102,7 +104,7 @@ test.describe('after onboarding in London', () => {
 
   test('a decline ends when the user reaches the Place', async ({ page }) => {
     await selectCity(page, 'makkah', 'Makkah');
-    await getButton(page, 'Not now').first().click();
+    await getButton(page, 'Not now').click();
     await resumeAtPosition(page, POSITIONS.aziziyah);
     await resumeAtPosition(page, POSITIONS.london);
     await expect(getVisibleText(page, 'You seem to be in London')).toBeVisible();

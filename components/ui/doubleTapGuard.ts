@@ -1,7 +1,7 @@
 import type { GestureResponderEvent } from 'react-native';
 
-/** Android's own double-tap timeout. */
-const MAX_INTERVAL_MS = 300;
+/** The same as Android's. */
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
 const MAX_DISTANCE = 24;
 
 let guardedTap: { x: number; y: number; timeStamp: number } | null = null;
@@ -14,7 +14,7 @@ export function acceptTap(
   const tap = { x: nativeEvent.pageX, y: nativeEvent.pageY, timeStamp };
   const isSecondTap =
     guardedTap !== null &&
-    tap.timeStamp - guardedTap.timeStamp <= MAX_INTERVAL_MS &&
+    tap.timeStamp - guardedTap.timeStamp <= DOUBLE_TAP_TIMEOUT_MS &&
     Math.hypot(tap.x - guardedTap.x, tap.y - guardedTap.y) <= MAX_DISTANCE;
   if (!isSecondTap) guardedTap = isSingleUse ? tap : null;
   return !isSecondTap;

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/ui/doubleTapGuard';
 import { NEW_YORK } from '@/test/support/localities';
 import { buildStorageEntries } from '@/test/support/records';
 
@@ -56,4 +57,9 @@ export async function openTab(page: Page, tabName) {
 
 export async function navigateBack(page: Page, name = 'Back') {
   await page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Call between two clicks at one position, which the app would otherwise take as a double tap. */
+export async function waitForDoubleTapTimeout(page: Page) {
+  await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
 }

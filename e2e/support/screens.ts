@@ -1,5 +1,13 @@
 import type { Page } from '@playwright/test';
-import { getButton, getPrayerRow, getVisibleText, launchApp, navigateBack, openTab } from './app';
+import {
+  getButton,
+  getPrayerRow,
+  getVisibleText,
+  launchApp,
+  navigateBack,
+  openTab,
+  waitForDoubleTapTimeout,
+} from './app';
 import { advanceToAlarm } from './devControls';
 
 /**
@@ -104,6 +112,7 @@ export async function visitAllScreens(page: Page, { messages, fontScale = 1 }, o
   await clickButton(messages.savedPlaces.edit.replace('{{place}}', ''));
   await reportScreen('edit-place', messages.common.delete);
   await clickButton(messages.common.cancel);
+  await waitForDoubleTapTimeout(page);
   await page.getByRole('textbox').fill('london');
   await reportScreen('place-search', 'Ontario');
   await clickButton(messages.place.coordinates);
