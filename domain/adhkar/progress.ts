@@ -12,8 +12,10 @@ export interface DhikrProgress {
 /** One count for each item of `Round.adhkar`. */
 export type Counts = readonly number[];
 
+/** An entry migrated from version 1 has its date as `roundId`, and matches any round of that date. */
 function isInRound({ dhikrId, roundId }: DhikrProgress, round: Round): boolean {
-  return roundId === round.id && round.adhkar.some(({ id }) => id === dhikrId);
+  const isSameRound = roundId === round.id || roundId === round.date;
+  return isSameRound && round.adhkar.some(({ id }) => id === dhikrId);
 }
 
 export function createEmptyCounts({ adhkar }: Round): Counts {
@@ -47,7 +49,8 @@ export function getCounts(progress: readonly DhikrProgress[], round: Round): Cou
     Math.min(entries.find(({ dhikrId }) => dhikrId === id)?.count ?? 0, repeat),
   );
   const isFinished = listUnfinishedIndexes(round, counts).length === 0;
-  const isExpired = isFinished && entries.every(({ date }) => date < round.date);
+  const isExpired =
+    isFinished && entries.every(({ date, roundId }) => date < round.date || roundId !== round.id);
   return isExpired ? createEmptyCounts(round) : counts;
 }
 

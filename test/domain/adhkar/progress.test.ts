@@ -67,3 +67,20 @@ test.each([
 ])('counts %j resume at index %d', (counts, expected) => {
   expect(findResumeIndex(ROUND, counts)).toBe(expected);
 });
+
+describe('counts migrated from version 1', () => {
+  const dailyRound = { ...ROUND, id: TODAY };
+
+  test.each([
+    ['resume if unfinished', [3, 1, 0], [3, 1, 0]],
+    ['leave a new round if finished', [3, 1, 2], [0, 0, 0]],
+  ])('%s', (_, counts, expected) => {
+    expect(getCounts(replaceCounts([], dailyRound, counts, TODAY), ROUND)).toEqual(expected);
+  });
+
+  test('move to the first round that continues them', () => {
+    const migrated = replaceCounts([], dailyRound, [1, 0, 0], TODAY);
+    const progress = replaceCounts(migrated, ROUND, [2, 0, 0], TODAY);
+    expect(getCounts(progress, { ...ROUND, id: 'other' })).toEqual([0, 0, 0]);
+  });
+});
