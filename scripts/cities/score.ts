@@ -5,6 +5,7 @@ import { type City, type Gazetteer, listCities } from '@/domain/places/cities';
 import { searchCities } from '@/domain/places/citySearch';
 import { describePosition } from '@/domain/places/naming';
 import { findCitiesWithin, findNearestCity } from '@/domain/places/nearbyCities';
+import type { Position } from '@/domain/places/place';
 import { MUSLIM_MAJORITY } from '@/domain/places/prominence';
 import { isSameZone } from '@/domain/places/zoneNames';
 import { offsetAt } from '@/domain/time/zone';
@@ -41,34 +42,37 @@ const getOffsets = memoize((zone: string) =>
   SAMPLE_INSTANTS.map((instant) => offsetAt(instant, zone)).join(),
 );
 
+function listSamplePositions({ lat, lng }: Position): Position[] {
+  return [-SAMPLE_OFFSET_DEGREES, SAMPLE_OFFSET_DEGREES].flatMap((offset) => [
+    { lat: lat + offset, lng },
+    { lat, lng: lng + offset },
+  ]);
+}
+
 /** Compares four positions around each town near a change of UTC offset with the zone map. */
 function formatBorderScore(cities: Gazetteer, allCities: City[]): string {
-  const samples = allCities
-    .filter((city) =>
-      findNearestCity(
-        cities,
-        city,
-        BORDER_TOWN_KM,
-        ({ timezone }) => getOffsets(timezone) !== getOffsets(city.timezone),
-      ),
-    )
-    .flatMap(({ lat, lng }) =>
-      [-SAMPLE_OFFSET_DEGREES, SAMPLE_OFFSET_DEGREES].flatMap((offset) => [
-        { lat: lat + offset, lng },
-        { lat, lng: lng + offset },
-      ]),
-    )
-    .map((position) => {
+  const samples = allCities.flatMap((city) => {
+    const neighbour = findNearestCity(
+      cities,
+      city,
+      BORDER_TOWN_KM,
+      ({ timezone }) => getOffsets(timezone) !== getOffsets(city.timezone),
+    );
+    if (!neighbour) return [];
+    return listSamplePositions(city).map((position) => {
       const zones = findMappedZones(position.lat, position.lng);
-      const isCorrect = (hint?: string): boolean =>
-        zones
-          .map(getOffsets)
-          .includes(getOffsets(describePosition(cities, position, hint).timezone));
-      return { withHint: isCorrect(zones[0]), withoutHint: isCorrect() };
+      const isLocalOffset = (zone: string): boolean =>
+        zones.map(getOffsets).includes(getOffsets(zone));
+      const isCorrect = (deviceZone?: string): boolean =>
+        isLocalOffset(describePosition(cities, position, deviceZone).timezone);
+      const adjacentZone = isLocalOffset(city.timezone) ? neighbour.timezone : city.timezone;
+      return { local: isCorrect(zones[0]), adjacent: isCorrect(adjacentZone), none: isCorrect() };
     });
-  const withHint = formatShare(samples.map((sample) => sample.withHint));
-  const withoutHint = formatShare(samples.map((sample) => sample.withoutHint));
-  return `${samples.length} positions, ${withHint} with the device in the local zone, ${withoutHint} with no device zone`;
+  });
+  const shares = (['local', 'adjacent', 'none'] as const).map(
+    (deviceZone) => `${deviceZone} ${formatShare(samples.map((sample) => sample[deviceZone]))}`,
+  );
+  return `${samples.length} positions, by device zone: ${shares.join(', ')}`;
 }
 
 /** Replaces one letter of the name. The position and the new letter vary with the city's index. */
