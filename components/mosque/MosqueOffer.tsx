@@ -39,7 +39,7 @@ export function MosqueOffer(): ReactNode {
       </Touchable>
       <Touchable
         isSingleUse
-        aria-label={t('common.notNow')}
+        aria-label={t('mosque.banner.dismiss')}
         onPress={dismiss}
         style={styles.dismiss}
       >

@@ -43,7 +43,7 @@ function getPlace() {
 test('Home’s offer can be dismissed', async () => {
   await openHome({ dismissedOffers: [] });
   expect(screen.getByText(OFFER)).toBeOnTheScreen();
-  await pressControl('Not now');
+  await pressControl('Hide this question');
   expect(screen.queryByText(OFFER)).toBeNull();
 });
 
