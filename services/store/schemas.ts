@@ -12,11 +12,8 @@ export function createNumberSchema({ min, max }: Range): v.GenericSchema<number>
   return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 }
 
-/** One predicate in place of a pipeline, because it runs twice for each of thousands of Khatma logs. */
-export function createIntegerSchema({ min, max }: Range): Schema<number> {
-  return v.custom<number>(
-    (value) => typeof value === 'number' && Number.isInteger(value) && value >= min && value <= max,
-  );
+export function createIntegerSchema(range: Range): Schema<number> {
+  return v.pipe(createNumberSchema(range), v.integer());
 }
 
 /** Date.parse rolls a day such as 31 February over into the next month. */
