@@ -50,6 +50,17 @@ describe('around prayer time', () => {
     expect([alerts.queue.size, alerts.pending().at(-1).id]).toEqual([63, 'renew']);
   });
 
+  test('overdue alarms occupy their slots until they are cancelled', async () => {
+    const { sync, clock, alerts, scheduler } = await createSyncedCore(ALL_ALERTS_ENABLED);
+    const { schedule } = scheduler;
+    const queueSizes = [];
+    scheduler.schedule = (alert) =>
+      schedule(alert).finally(() => queueSizes.push(alerts.queue.size));
+    clock.advanceTo(DHUHR.fireAt + 60 * MINUTE);
+    await sync.run();
+    expect(Math.max(...queueSizes)).toBe(63);
+  });
+
   test('an alarm moved to under two seconds away fires two seconds late', async () => {
     const core = await createSyncedCore();
     core.clock.advanceTo(DHUHR.fireAt - 30 * MINUTE - SECOND);
