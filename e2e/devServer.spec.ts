@@ -11,6 +11,6 @@ test('npm run dev serves every screen and plays the athan', async ({ page }) => 
   // The first request compiles the whole app.
   test.slow();
   await trackAudio(page);
-  await visitAllScreens(page, en, () => {});
+  await visitAllScreens(page, { messages: en }, () => {});
   await expect.poll(() => getPlayingUrls(page)).toHaveLength(1);
 });
