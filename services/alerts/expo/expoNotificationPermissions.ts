@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import appConfig from '@/app.json';
+import { getResourceName } from '../../audio/voices';
 import type { NotificationPermissions, AlertChannel, AlertSetup } from '../NotificationPermissions';
 import { isAlertChannelId } from '../channels';
 import { CATEGORY_BUTTONS } from '../categories';
@@ -14,7 +15,11 @@ interface AndroidPermissionDetails {
   canScheduleExactAlarms?: boolean;
 }
 
-function settingsFor({ name, sound, usage }: AlertChannel): Notifications.NotificationChannelInput {
+function getChannelSettings({
+  name,
+  sound,
+  usage,
+}: AlertChannel): Notifications.NotificationChannelInput {
   const { ALARM, NOTIFICATION } = Notifications.AndroidAudioUsage;
   return {
     name,
@@ -22,14 +27,14 @@ function settingsFor({ name, sound, usage }: AlertChannel): Notifications.Notifi
     enableVibrate: sound.type !== 'none',
     audioAttributes: { usage: usage === 'alarm' ? ALARM : NOTIFICATION },
     // With no `sound` key a channel has the default tone.
-    ...(sound.type !== 'tone' && { sound: 'file' in sound ? sound.file : null }),
+    ...(sound.type !== 'tone' && { sound: 'file' in sound ? getResourceName(sound) : null }),
   };
 }
 
 async function prepareChannels({ channels, validChannelIds }: AlertSetup): Promise<void> {
   await Promise.all(
     channels.map((channel) =>
-      Notifications.setNotificationChannelAsync(channel.id, settingsFor(channel)),
+      Notifications.setNotificationChannelAsync(channel.id, getChannelSettings(channel)),
     ),
   );
   for (const { id } of await Notifications.getNotificationChannelsAsync()) {
@@ -39,7 +44,7 @@ async function prepareChannels({ channels, validChannelIds }: AlertSetup): Promi
   }
 }
 
-async function silentChannelIds(): Promise<string[]> {
+async function listSilentChannelIds(): Promise<string[]> {
   return (await Notifications.getNotificationChannelsAsync())
     .filter(
       ({ importance, sound }) => importance < Notifications.AndroidImportance.DEFAULT || !sound,
@@ -68,7 +73,7 @@ export const expoNotificationPermissions: NotificationPermissions = {
       granted,
       canAsk: !granted && canAskAgain,
       soundsOn: ios?.allowsSound ?? null,
-      blockedChannelIds: Platform.OS === 'android' ? await silentChannelIds() : null,
+      blockedChannelIds: Platform.OS === 'android' ? await listSilentChannelIds() : null,
       exactAlarmsOn: canScheduleExactAlarms ?? true,
       doNotDisturbOn:
         interruptionFilter === undefined ? null : interruptionFilter > INTERRUPTION_FILTER_ALL,

@@ -41,6 +41,11 @@ describe('on Android', () => {
     });
   });
 
+  test('a short athan channel has the opening clip as its sound', async () => {
+    const channel = await prepareChannel({ sound: { ...CHANNEL.sound, isShort: true } });
+    expect(channel.sound).toBe('athan_example_short');
+  });
+
   test('an alarm channel uses the alarm volume', async () => {
     expect((await prepareChannel({ usage: 'alarm' })).audioAttributes).toEqual({
       usage: AndroidAudioUsage.ALARM,
