@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { usePalette } from '@/contexts/ThemeContext';
 import { forecastTerms, getStreak, type Khatma } from '@/domain/khatma/khatma';
 import { getExtendedTerms, getTargetDate, type KhatmaPlan } from '@/domain/khatma/plan';
 import { useEarliestMarkableDate } from '@/hooks/useEarliestMarkableDate';
 import { useToday } from '@/hooks/useToday';
 import { deleteKhatmaPlan, saveKhatmaTerms } from '@/services/actions/khatma';
 import { Banner } from '../ui/Banner';
-import { Confirm } from '../ui/Confirm';
+import { DeleteRow } from '../ui/DeleteRow';
 import { Figures } from '../ui/Figures';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Row } from '../ui/Row';
@@ -20,10 +19,8 @@ export function ActivePlan({ khatma, plan }: { khatma: Khatma; plan: KhatmaPlan 
   const navigation = useNavigation();
   const { clock, store } = useServices();
   const { t, date, leftToRight } = useLocalization();
-  const { danger } = usePalette();
   const today = useToday();
   const earliestMarkableDate = useEarliestMarkableDate();
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const extendedTerms = earliestMarkableDate > getTargetDate(plan) && getExtendedTerms(plan, today);
 
   return (
@@ -61,22 +58,16 @@ export function ActivePlan({ khatma, plan }: { khatma: Khatma; plan: KhatmaPlan 
           subtitle={t('khatma.ends', { date: date(forecastTerms(khatma, plan, today).endDate) })}
           onPress={() => navigation.navigate('KhatmaForm')}
         />
-        <Row
-          icon="trash-can-outline"
+        <DeleteRow
           title={t('khatma.delete')}
-          color={danger}
-          onPress={() => setIsConfirmingDelete(true)}
+          confirmation={{
+            title: t('khatma.deleteTitle'),
+            body: t('khatma.deleteBody'),
+            action: t('common.delete'),
+          }}
+          onDelete={() => deleteKhatmaPlan(store, plan.id)}
         />
       </Section>
-      {isConfirmingDelete && (
-        <Confirm
-          title={t('khatma.deleteTitle')}
-          body={t('khatma.deleteBody')}
-          action={t('common.delete')}
-          onConfirm={() => deleteKhatmaPlan(store, plan.id)}
-          onClose={() => setIsConfirmingDelete(false)}
-        />
-      )}
     </>
   );
 }
