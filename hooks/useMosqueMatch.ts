@@ -4,11 +4,11 @@ import { usePlace } from '@/contexts/PlaceContext';
 import { useRecord } from '@/contexts/ServicesContext';
 import { matchMosque, type MatchQuestion } from '@/domain/mosque/match/matchMosque';
 import {
-  MATCHED_PRAYERS,
   type MatchedPrayer,
   parseTypedDay,
   parseTypedTime,
 } from '@/domain/mosque/match/typedTimes';
+import { FIVE_PRAYERS } from '@/domain/prayer/prayers';
 import type { MosqueMatch } from '@/domain/mosque/mosque';
 import type { CivilDate } from '@/domain/time/civilDate';
 import { wallTimeAt } from '@/domain/time/zone';
@@ -63,9 +63,9 @@ export function useMosqueMatch(): MosqueMatchForm {
   }
 
   function submit(): void {
-    const clockTimes = parseTypedDay(MATCHED_PRAYERS.map(getText));
+    const clockTimes = parseTypedDay(FIVE_PRAYERS.map(getText));
     if (!clockTimes) {
-      const invalid = MATCHED_PRAYERS.filter((prayer) => parseTypedTime(getText(prayer)) === null);
+      const invalid = FIVE_PRAYERS.filter((prayer) => parseTypedTime(getText(prayer)) === null);
       setErrors(Object.fromEntries(invalid.map((prayer) => [prayer, 'invalid'])));
       return;
     }

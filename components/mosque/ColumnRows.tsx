@@ -3,8 +3,7 @@ import { PRAYER_ICONS } from '@/constants/icons';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import type { Analysis } from '@/domain/mosque/import/analyze';
 import type { ImportPreview, TimeSlot } from '@/domain/mosque/import/preview';
-import { PRAYERS } from '@/domain/prayer/prayers';
-import { CONGREGATION_PRAYERS } from '@/domain/mosque/table';
+import { FIVE_PRAYERS, PRAYERS } from '@/domain/prayer/prayers';
 import { formatColumn, formatSlot } from '@/services/mosque/importMessages';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Dialog } from '../ui/Dialog';
@@ -19,7 +18,7 @@ interface Props {
 }
 
 const START_SLOTS = PRAYERS.map((prayer): TimeSlot => ({ role: 'start', prayer }));
-const CONGREGATION_SLOTS = CONGREGATION_PRAYERS.map((prayer): TimeSlot => ({
+const CONGREGATION_SLOTS = FIVE_PRAYERS.map((prayer): TimeSlot => ({
   role: 'congregation',
   prayer,
 }));

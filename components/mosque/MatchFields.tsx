@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { usePlace } from '@/contexts/PlaceContext';
-import { MATCHED_PRAYERS } from '@/domain/mosque/match/typedTimes';
+import { FIVE_PRAYERS } from '@/domain/prayer/prayers';
 import type { MosqueMatchForm } from '@/hooks/useMosqueMatch';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
@@ -10,7 +10,7 @@ import { Field } from '../ui/Field';
 export function MatchFields({ form }: { form: MosqueMatchForm }): ReactNode {
   const { t, place } = useLocalization();
   const placeName = place(usePlace().place);
-  return MATCHED_PRAYERS.map((prayer) => {
+  return FIVE_PRAYERS.map((prayer) => {
     const error = form.errors[prayer];
     return (
       <View key={prayer}>

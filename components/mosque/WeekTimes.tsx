@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { MATCHED_PRAYERS } from '@/domain/mosque/match/typedTimes';
+import { FIVE_PRAYERS } from '@/domain/prayer/prayers';
 import type { Timetable } from '@/domain/prayer/timetable';
 import { type CivilDate, daysFrom } from '@/domain/time/civilDate';
 import { Section } from '../ui/Section';
@@ -18,10 +18,10 @@ export const WeekTimes = memo(function WeekTimes({ timetable, firstDate, note }:
     <Section title={t('mosque.match.week')} note={note}>
       <TimesTable
         zone={timetable.zone}
-        headers={MATCHED_PRAYERS.map((prayer) => t(`prayers.${prayer}`))}
+        headers={FIVE_PRAYERS.map((prayer) => t(`prayers.${prayer}`))}
         rows={daysFrom(firstDate, 7).map((date) => ({
           label: shortDate(date),
-          cells: MATCHED_PRAYERS.map((prayer) => timetable.day(date)[prayer]),
+          cells: FIVE_PRAYERS.map((prayer) => timetable.day(date)[prayer]),
         }))}
       />
     </Section>

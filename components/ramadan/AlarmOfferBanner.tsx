@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useRecord, useServices } from '@/contexts/ServicesContext';
+import { hasRamadanAlarm } from '@/domain/alerts/preferences';
 import { getAlarmOfferId } from '@/domain/calendar/ramadan';
 import { useHijriCalendar } from '@/hooks/useHijriCalendar';
 import { useToday } from '@/hooks/useToday';
@@ -12,10 +13,10 @@ import { Banner } from '../ui/Banner';
 export function AlarmOfferBanner(): ReactNode {
   const { t } = useLocalization();
   const { store } = useServices();
-  const { suhoorEnabled, iftarEnabled } = useRecord('ramadanAlarm');
+  const hasAlarm = hasRamadanAlarm(useRecord('ramadanAlarm'));
   const dismissedOffers = useRecord('dismissedOffers');
   const offerId = getAlarmOfferId(useHijriCalendar(), useToday());
-  if (!offerId || dismissedOffers.includes(offerId) || suhoorEnabled || iftarEnabled) return null;
+  if (!offerId || dismissedOffers.includes(offerId) || hasAlarm) return null;
   return (
     <Banner
       icon="alarm"

@@ -1,4 +1,3 @@
-export const MINUTES_PER_DAY = 1440;
 export const MINUTES_PER_HALF_DAY = 720;
 
 /**

@@ -1,4 +1,4 @@
-import { byPrayer, type Prayer, PRAYERS } from '../prayer/prayers';
+import { byPrayer, FIVE_PRAYERS, type Prayer, PRAYERS } from '../prayer/prayers';
 import { type CivilDate, daysBetween, utcMidnight } from '../time/civilDate';
 import { type Instant, MINUTE } from '../time/instant';
 
@@ -24,17 +24,14 @@ const CELL_LENGTH = EMPTY_CELL.length;
 /** Keeps encoded values positive in zones where Fajr precedes UTC midnight. */
 const BIAS_MINUTES = 1440;
 
-export const CONGREGATION_PRAYERS: readonly Prayer[] = PRAYERS.filter(
-  (prayer) => prayer !== 'sunrise',
-);
-export const ENCODED_DAY_LENGTH = (PRAYERS.length + CONGREGATION_PRAYERS.length) * CELL_LENGTH;
+export const ENCODED_DAY_LENGTH = (PRAYERS.length + FIVE_PRAYERS.length) * CELL_LENGTH;
 export const EMPTY_DAY = '-'.repeat(ENCODED_DAY_LENGTH);
 
 /** `day` holds whole minutes from the date's UTC midnight. */
 export function encodeTableDay(day: TableDay<number>): string {
   return [
     ...PRAYERS.map((prayer) => day.start[prayer]),
-    ...CONGREGATION_PRAYERS.map((prayer) => day.congregation[prayer]),
+    ...FIVE_PRAYERS.map((prayer) => day.congregation[prayer]),
   ]
     .map((minutes) =>
       minutes === null
@@ -67,9 +64,7 @@ export function decodeTableDay(table: MosqueTable, date: CivilDate): TableDay<In
   return {
     start: byPrayer((_, index) => decodeCell(index)),
     congregation: byPrayer((prayer) =>
-      prayer === 'sunrise'
-        ? null
-        : decodeCell(PRAYERS.length + CONGREGATION_PRAYERS.indexOf(prayer)),
+      prayer === 'sunrise' ? null : decodeCell(PRAYERS.length + FIVE_PRAYERS.indexOf(prayer)),
     ),
   };
 }

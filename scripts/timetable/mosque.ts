@@ -3,7 +3,7 @@ import { analyzeTimetable } from '@/domain/mosque/import/analyze';
 import { buildPreview } from '@/domain/mosque/import/preview';
 import { MAX_FILE_BYTES, type Sheet } from '@/domain/mosque/import/sheet';
 import { matchMosque, type MatchRequest } from '@/domain/mosque/match/matchMosque';
-import { MATCHED_PRAYERS } from '@/domain/mosque/match/typedTimes';
+import { FIVE_PRAYERS } from '@/domain/prayer/prayers';
 import type { MosqueTimes } from '@/domain/mosque/mosque';
 import type { Locality } from '@/domain/places/place';
 import { createCalculator } from '@/domain/prayer/calculator';
@@ -29,7 +29,7 @@ function matchTimes(
 ): LoadedMosque {
   const { t } = localization;
   const { match, questions } = matchMosque({ site: place, settings, date: startDate, clockTimes });
-  const warnings = MATCHED_PRAYERS.flatMap((prayer) => {
+  const warnings = FIVE_PRAYERS.flatMap((prayer) => {
     const question = questions[prayer];
     if (!question) return [];
     const text = t(`mosque.match.${question}`, { place: localization.place(place) });

@@ -1,6 +1,6 @@
 import type { Site } from '../../prayer/calculator';
 import type { CalculationSettings } from '../../prayer/conventions';
-import { byPrayer, type Prayer } from '../../prayer/prayers';
+import { byPrayer, FIVE_PRAYERS, type Prayer } from '../../prayer/prayers';
 import { POLAR_FALLBACK_LATITUDE } from '../../prayer/sun';
 import { clamp } from '../../range';
 import { addDays, type CivilDate } from '../../time/civilDate';
@@ -17,7 +17,7 @@ import {
   listLikelyCandidates,
   type Targets,
 } from './candidates';
-import { MATCHED_PRAYERS, type MatchedPrayer } from './typedTimes';
+import type { MatchedPrayer } from './typedTimes';
 
 export interface MatchRequest {
   site: Site;
@@ -136,7 +136,7 @@ export function matchMosque(request: MatchRequest): MatchResult {
 
   const questions: MatchResult['questions'] = {};
   const targets: Targets = byPrayer(() => null);
-  for (const prayer of MATCHED_PRAYERS) {
+  for (const prayer of FIVE_PRAYERS) {
     const minutes = toUtcMinutes(clockTimes[prayer], prayer, sun);
     const question = findQuestion(prayer, minutes, sun, likely);
     const isAnswered = question === 'maybeCongregation' && confirmed.includes(prayer);
@@ -150,7 +150,7 @@ export function matchMosque(request: MatchRequest): MatchResult {
     findCustomCandidate(createCandidate, targets),
   ].flatMap((candidate) => listFits(candidate, targets, sun));
   const best = findMinimum(fits, (fit) => fit.cost);
-  const fittedCount = MATCHED_PRAYERS.length - Object.keys(questions).length;
+  const fittedCount = FIVE_PRAYERS.length - Object.keys(questions).length;
   if (!best || fittedCount < MIN_FITTED_COUNT) return { match: null, questions };
   const { settings, offsets, ishaFollowsMaghrib } = best;
   const recheckOn = addDays(date, RECHECK_DAYS);
